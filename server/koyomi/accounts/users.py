@@ -1,0 +1,17 @@
+"""User lookup, and the lock that serializes all writes to one account."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from koyomi.accounts.models import User
+from koyomi.database import db
+
+
+def find_user(email: str) -> User | None:
+    return db.session.scalar(select(User).where(User.email == email))
+
+
+def lock_user(user_id: UUID) -> None:
+    """Block every other writer of this account's data until the transaction ends."""
+    db.session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))

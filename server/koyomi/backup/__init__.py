@@ -1,0 +1,1 @@
+"""Backup storage: records, photo files and the single-writer protocol."""

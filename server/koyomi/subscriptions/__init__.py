@@ -1,0 +1,1 @@
+"""Subscription dates and the access that they grant."""
