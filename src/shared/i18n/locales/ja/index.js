@@ -1,0 +1,17 @@
+export { default as account } from './account.json';
+export { default as almanac } from './almanac.json';
+export { default as appLock } from './appLock.json';
+export { default as archive } from './archive.json';
+export { default as backup } from './backup.json';
+export { default as book } from './book.json';
+export { default as calendar } from './calendar.json';
+export { default as childProfiles } from './childProfiles.json';
+export { default as common } from './common.json';
+export { default as diary } from './diary.json';
+export { default as drawing } from './drawing.json';
+export { default as notes } from './notes.json';
+export { default as photos } from './photos.json';
+export { default as reminders } from './reminders.json';
+export { default as search } from './search.json';
+export { default as settings } from './settings.json';
+export { default as trash } from './trash.json';
