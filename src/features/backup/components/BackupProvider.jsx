@@ -1,0 +1,3 @@
+export function BackupProvider({ children }) {
+  return children;
+}
