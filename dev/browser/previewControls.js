@@ -8,6 +8,7 @@ import * as photos from '../../src/shared/database/photos';
 import * as records from '../../src/shared/database/records';
 import { trashRecord } from '../../src/shared/database/trash/trashRecord';
 import { updateSettings } from '../../src/shared/stores/settingsStore';
+import { injectDatabaseFault } from '../lib/databaseFaults';
 import { dumpLibrary } from '../lib/dumpLibrary';
 import { loadSampleLibrary } from '../sample/loadSampleLibrary';
 
@@ -24,6 +25,8 @@ const REPOSITORY_FUNCTIONS = {
 
 /** Sets `window.koyomi`, through which Playwright and the browser console control the preview. */
 export function exposePreviewControls(services) {
+  let removeDatabaseFault;
+
   async function getOpenServices() {
     return { ...services, database: await services.openDatabase() };
   }
@@ -35,6 +38,10 @@ export function exposePreviewControls(services) {
     callRepository: async (name, ...parameters) =>
       REPOSITORY_FUNCTIONS[name](await services.openDatabase(), ...parameters),
     loadSampleLibrary: async (options) => loadSampleLibrary(await getOpenServices(), options),
+    async setDatabaseFault(fault) {
+      removeDatabaseFault?.();
+      removeDatabaseFault = fault && injectDatabaseFault(await services.openDatabase(), fault);
+    },
     dumpLibrary: async () => dumpLibrary(await getOpenServices()),
   };
 }

@@ -71,6 +71,11 @@ class PreviewApp {
     return this.page.evaluate((value) => window.koyomi.updateSettings(value), changes);
   }
 
+  /** `fault` is 'blockReads', 'failReads', 'failWrites', or null to end it. */
+  setDatabaseFault(fault) {
+    return this.page.evaluate((value) => window.koyomi.setDatabaseFault(value), fault);
+  }
+
   setAppState(state) {
     return this.page.evaluate((value) => window.koyomi.setAppState(value), state);
   }
