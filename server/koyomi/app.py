@@ -38,7 +38,12 @@ def create_app(
     """
     settings = load_settings(environment)
     app = APIFlask(
-        "koyomi", title="Koyomi Diary API", version="1.0.0", spec_path=None, docs_path=None
+        "koyomi",
+        title="Koyomi Diary API",
+        version="1.0.0",
+        spec_path=None,
+        docs_path=None,
+        static_folder=None,  # type: ignore[arg-type]
     )
     app.json = StrictJSONProvider(app)
     app.config["MAX_CONTENT_LENGTH"] = MAX_BATCH_BYTES

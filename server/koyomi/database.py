@@ -41,7 +41,11 @@ def init_database(app: Flask, settings: Settings) -> None:
         "pool_pre_ping": True,
         # Parameters hold diary content, and exception messages reach the log.
         "hide_parameters": True,
-        "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+        "connect_args": {
+            "connect_timeout": 5,
+            "client_encoding": "utf8",
+            "options": "-c timezone=UTC",
+        },
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

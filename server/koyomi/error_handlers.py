@@ -1,8 +1,13 @@
-"""Converts exceptions to `{code, message}` responses."""
+"""Converts exceptions to `{code, message}` responses.
+
+An exception's message can quote diary content, as PostgreSQL's do, so it is never logged.
+"""
+
+import traceback
 
 import psycopg
 from apiflask import APIFlask, HTTPError
-from flask import Response, current_app, jsonify
+from flask import Response, current_app, jsonify, request
 from sqlalchemy import exc
 
 from koyomi.errors import ApiError, ErrorCode
@@ -14,7 +19,6 @@ FRAMEWORK_ERROR_CODES = {
     404: ErrorCode.NOT_FOUND,
     405: ErrorCode.METHOD_NOT_ALLOWED,
     413: ErrorCode.PAYLOAD_TOO_LARGE,
-    500: ErrorCode.INTERNAL_ERROR,
 }
 
 
@@ -23,6 +27,7 @@ def register_error_handlers(app: APIFlask) -> None:
     app.error_processor(_handle_framework_error)
     for error_class in (exc.OperationalError, exc.TimeoutError, psycopg.OperationalError):
         app.register_error_handler(error_class, _handle_database_error)
+    app.register_error_handler(Exception, _handle_unexpected_error)
 
 
 def _render_error(error: ApiError) -> Response:
@@ -51,6 +56,11 @@ def _describe_fields(errors_by_location: dict[str, dict[str, list[str]]]) -> str
 
 
 def _handle_database_error(error: Exception) -> Response:
-    # PostgreSQL's message can quote a row, so only the exception's class is logged.
     current_app.logger.error("Database unavailable: %s", type(error.__cause__ or error).__name__)
     return _render_error(ApiError(ErrorCode.DATABASE_UNAVAILABLE))
+
+
+def _handle_unexpected_error(error: Exception) -> Response:
+    stack = "".join(traceback.format_tb(error.__traceback__))
+    current_app.logger.error("%s in %s:\n%s", type(error).__name__, request.endpoint, stack)
+    return _render_error(ApiError(ErrorCode.INTERNAL_ERROR))

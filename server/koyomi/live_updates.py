@@ -37,14 +37,15 @@ def init_live_updates(app: Flask, settings: Settings, origins: list[str] | None)
     socketio.on_event("connect", _authenticate_connection)
 
 
-def publish_event(user_id: UUID, event: Literal["subscription_updated", "backup_updated"]) -> None:
-    """Emit `event` to the live sessions of `user_id`. Call it after the change is committed.
+def commit_and_publish(
+    user_id: UUID, event: Literal["subscription_updated", "backup_updated"]
+) -> None:
+    """Commit the transaction, then emit `event` to the live sessions of `user_id`.
 
     Recipients are read from the database for each event, so a revoked session gets none even
     while its socket is open. RedisManager logs a Redis failure and does not raise it.
     """
     rooms = [str(session_id) for session_id in list_live_session_ids(user_id)]
-    # Returns the database connection to the pool before waiting for Redis.
     db.session.commit()
     # Socket.IO broadcasts to every client when the room list is empty.
     if rooms:

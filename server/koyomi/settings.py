@@ -23,7 +23,7 @@ class Settings(BaseModel):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
-    mail_sender: str
+    mail_sender: str = Field(pattern=r"^.+@.+$")
     trusted_proxy_count: int = Field(default=0, ge=0)
     account_quota_bytes: int = Field(default=50 * 1024**3, gt=0)
 

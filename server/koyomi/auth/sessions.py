@@ -25,15 +25,15 @@ def create_session(email: str, device_name: str | None) -> str:
     session = DeviceSession(user=find_user(email) or User(email=email), device_name=device_name)
     db.session.add(session)
     db.session.commit()
-    key = get_settings().secret_key.get_secret_value()
-    return jwt.encode({"sid": str(session.id)}, key, JWT_ALGORITHM)
+    return jwt.encode({"sid": str(session.id)}, _get_signing_key(), JWT_ALGORITHM)
 
 
 def authenticate_token(token: str) -> DeviceSession:
     """Return the live session that `token` names and record its use, or raise 401."""
-    key = get_settings().secret_key.get_secret_value()
     try:
-        claims = jwt.decode(token, key, [JWT_ALGORITHM], options={"require": ["sid"]})
+        claims = jwt.decode(
+            token, _get_signing_key(), [JWT_ALGORITHM], options={"require": ["sid"]}
+        )
     except (jwt.InvalidTokenError, UnicodeError):
         raise ApiError(ErrorCode.INVALID_TOKEN) from None
     session = _load_live_session(UUID(claims["sid"]))
@@ -94,3 +94,7 @@ def _load_live_session(session_id: UUID) -> DeviceSession:
 
 def _get_idle_cutoff() -> datetime:
     return get_current_time() - IDLE_TIMEOUT
+
+
+def _get_signing_key() -> jwt.Key:
+    return jwt.Key.from_secret(get_settings().secret_key.get_secret_value(), JWT_ALGORITHM)

@@ -12,7 +12,7 @@ from koyomi.backup.models import Backup, BackupRecord, PhotoFile
 from koyomi.backup.photo_storage import remove_files_except
 from koyomi.clock import get_current_time
 from koyomi.database import db
-from koyomi.live_updates import publish_event
+from koyomi.live_updates import commit_and_publish
 
 IS_PHOTO_UNREFERENCED = ~exists().where(
     BackupRecord.remote_key == PhotoFile.remote_key,
@@ -29,8 +29,7 @@ def mark_backups_deleted(session: DeviceSession) -> None:
         db.session.execute(
             update(model).filter_by(user_id=session.user_id).values(deleted_at=get_current_time())
         )
-    db.session.commit()
-    publish_event(session.user_id, "backup_updated")
+    commit_and_publish(session.user_id, "backup_updated")
 
 
 def purge_backups() -> None:

@@ -4,9 +4,7 @@ import json
 from typing import NamedTuple, cast
 
 import psycopg
-from sqlalchemy import Text, any_, delete, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.sql import ColumnElement
+from sqlalchemy import any_, bindparam, delete, func, select
 
 from koyomi.backup.models import Backup, BackupRecord
 from koyomi.backup.schemas import ItemContent
@@ -24,7 +22,7 @@ class RecordRow(NamedTuple):
     is_live: bool = False
     remote_key: str | None = None
     byte_count: int = 0
-    data: str | None = None
+    data: bytes | None = None
 
 
 class StoredVersion(NamedTuple):
@@ -36,7 +34,16 @@ COPY_STATEMENT = (
     f"COPY backup_records (backup_id, sequence, {', '.join(RecordRow._fields)}) "
     "FROM STDIN (FORMAT BINARY)"
 )
-COPY_TYPES = ("uuid", "int8", "text", "text", "int8", "int8", "bool", "text", "int8", "text")
+# In binary format, text is its UTF-8 bytes, so the encoded data is written as bytea.
+COPY_TYPES = ("uuid", "int8", "text", "text", "int8", "int8", "bool", "text", "int8", "bytea")
+
+# The ids are bound as one string, because psycopg would escape a list element by element.
+IS_SELECTED_RECORD = (BackupRecord.backup_id == bindparam("backup_id")) & (
+    BackupRecord.id == any_(func.string_to_array(bindparam("ids"), ","))
+)
+VERSIONS_QUERY = select(BackupRecord.id, BackupRecord.revision, BackupRecord.byte_count).where(
+    IS_SELECTED_RECORD
+)
 
 
 def build_row(record_id: str, item: ItemContent) -> RecordRow:
@@ -60,20 +67,19 @@ def build_row(record_id: str, item: ItemContent) -> RecordRow:
         is_live=item.data.get("deletedAt") is None,
         remote_key=remote_key,
         byte_count=len(encoded_data),
-        data=encoded_data.decode(),
+        data=encoded_data,
     )
 
 
 def load_stored_versions(backup: Backup, record_ids: list[str]) -> dict[str, StoredVersion]:
-    query = select(BackupRecord.id, BackupRecord.revision, BackupRecord.byte_count)
-    result = db.session.execute(query.where(_match_records(backup, record_ids)))
+    result = db.session.execute(VERSIONS_QUERY, _bind_records(backup, record_ids))
     return {row.id: StoredVersion(row.revision, row.byte_count) for row in result}
 
 
 def delete_rows(backup: Backup, record_ids: list[str]) -> None:
     if record_ids:
-        statement = delete(BackupRecord).where(_match_records(backup, record_ids))
-        db.session.execute(statement.execution_options(synchronize_session=False))
+        statement = delete(BackupRecord).where(IS_SELECTED_RECORD)
+        db.session.execute(statement, _bind_records(backup, record_ids))
 
 
 def append_rows(backup: Backup, rows: list[RecordRow]) -> None:
@@ -88,6 +94,5 @@ def append_rows(backup: Backup, rows: list[RecordRow]) -> None:
     backup.cursor += len(rows)
 
 
-def _match_records(backup: Backup, record_ids: list[str]) -> ColumnElement[bool]:
-    has_id = BackupRecord.id == any_(literal(record_ids, ARRAY(Text)))
-    return (BackupRecord.backup_id == backup.id) & has_id
+def _bind_records(backup: Backup, record_ids: list[str]) -> dict[str, object]:
+    return {"backup_id": backup.id, "ids": ",".join(record_ids)}

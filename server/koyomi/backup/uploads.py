@@ -23,9 +23,8 @@ from koyomi.backup.schemas import (
 )
 from koyomi.backup.writer import begin_upload
 from koyomi.clock import get_current_time
-from koyomi.database import db
 from koyomi.errors import ApiError, ErrorCode
-from koyomi.live_updates import publish_event
+from koyomi.live_updates import commit_and_publish
 
 
 def store_item(
@@ -33,13 +32,10 @@ def store_item(
 ) -> BackupPosition:
     row = build_row(record_id, item)
     backup = _begin_record_upload(session, headers)
-    previous_cursor = backup.cursor
     rejections = _store_rows(backup, [row])
     if rejections:
         raise ApiError(rejections[record_id])
-    db.session.commit()
-    if backup.cursor > previous_cursor:
-        publish_event(session.user_id, "backup_updated")
+    commit_and_publish(session.user_id, "backup_updated")
     return BackupPosition(backup_id=backup.id, cursor=backup.cursor)
 
 
@@ -52,9 +48,7 @@ def store_batch(session: DeviceSession, headers: UploadHeaders, batch: ItemBatch
     is_replay = bool(rows) and not rejections and backup.cursor == previous_cursor
     if not is_replay:
         backup.pending_change_count = batch.pending_change_count
-    db.session.commit()
-    if not is_replay:
-        publish_event(session.user_id, "backup_updated")
+    commit_and_publish(session.user_id, "backup_updated")
     rejected_items = [
         RejectedItem(id=record_id, code=str(code)) for record_id, code in rejections.items()
     ]

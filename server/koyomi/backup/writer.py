@@ -8,7 +8,7 @@ from koyomi.backup.schemas import Claim, UploadHeaders
 from koyomi.clock import get_current_time
 from koyomi.database import db
 from koyomi.errors import ApiError, ErrorCode
-from koyomi.live_updates import publish_event
+from koyomi.live_updates import commit_and_publish
 from koyomi.subscriptions.service import require_read_access, require_upload_access
 
 
@@ -42,8 +42,7 @@ def claim_backup(session: DeviceSession, claim: Claim) -> Backup:
     else:
         backup = _start_empty_backup(session)
     replace_other_sessions(session)
-    db.session.commit()
-    publish_event(session.user_id, "backup_updated")
+    commit_and_publish(session.user_id, "backup_updated")
     return backup
 
 

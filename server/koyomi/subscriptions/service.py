@@ -10,7 +10,7 @@ from koyomi.accounts.users import lock_user
 from koyomi.clock import get_current_time
 from koyomi.database import acquire_advisory_lock, db
 from koyomi.errors import ApiError, ErrorCode
-from koyomi.live_updates import publish_event
+from koyomi.live_updates import commit_and_publish
 from koyomi.subscriptions.models import Subscription
 from koyomi.subscriptions.receipts import Purchase, ReceiptVerifier
 from koyomi.subscriptions.schemas import SubscriptionState, SubscriptionStatus
@@ -71,7 +71,7 @@ def redeem_receipt(user_id: UUID, store: str, receipt: str) -> None:
         _expire_subscription(previous)
     _save_subscription(user_id, purchase.expires_at, purchase.grace_ends_at, purchase_key)
     if previous:
-        publish_event(previous.user_id, "subscription_updated")
+        commit_and_publish(previous.user_id, "subscription_updated")
 
 
 def extend_subscription(user_id: UUID, duration: timedelta) -> None:
@@ -88,8 +88,7 @@ def end_subscription(user_id: UUID) -> None:
     current = _lock_subscription(user_id)
     if current:
         _expire_subscription(current)
-        db.session.commit()
-        publish_event(user_id, "subscription_updated")
+        commit_and_publish(user_id, "subscription_updated")
 
 
 def _get_end_time(period: Subscription | Purchase) -> datetime:
@@ -139,7 +138,5 @@ def _save_subscription(
         )
     )
     # The app resubmits its receipt at every launch, which usually changes nothing.
-    is_modified = db.session.is_modified(subscription)
-    db.session.commit()
-    if is_modified:
-        publish_event(user_id, "subscription_updated")
+    if db.session.is_modified(subscription):
+        commit_and_publish(user_id, "subscription_updated")
