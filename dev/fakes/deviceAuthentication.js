@@ -1,3 +1,21 @@
+function askForResult(promptMessage) {
+  const isConfirmed = globalThis.confirm?.(`${promptMessage}\n\nOK stands in for Face ID.`);
+  return isConfirmed ? 'success' : 'cancelled';
+}
+
+/** Answers with the value of `setResult`. Until that is called, a browser asks in a dialog. */
 export function createFakeDeviceAuthentication() {
-  return {};
+  let result = null;
+  let promptCount = 0;
+  return {
+    async authenticateUser({ promptMessage }) {
+      promptCount += 1;
+      return result ?? askForResult(promptMessage);
+    },
+    /** `nextResult` is 'success', 'cancelled', 'failed' or 'noPasscode', or a promise of one. */
+    setResult(nextResult) {
+      result = nextResult;
+    },
+    getPromptCount: () => promptCount,
+  };
 }

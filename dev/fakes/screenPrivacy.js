@@ -1,3 +1,9 @@
 export function createFakeScreenPrivacy() {
-  return {};
+  const screenPrivacy = {
+    isEnabled: false,
+    async setEnabled(isEnabled) {
+      screenPrivacy.isEnabled = isEnabled;
+    },
+  };
+  return screenPrivacy;
 }
