@@ -1,1 +1,3 @@
-export const searchRoutes = [];
+export const searchRoutes = [
+  { name: 'Search', getComponent: () => require('./screens/SearchScreen').SearchScreen },
+];
