@@ -1,1 +1,7 @@
-export const trashRoutes = [];
+export const trashRoutes = [
+  { name: 'Trash', getComponent: () => require('./screens/TrashScreen').TrashScreen },
+  {
+    name: 'TrashPreview',
+    getComponent: () => require('./screens/TrashPreviewScreen').TrashPreviewScreen,
+  },
+];

@@ -1,6 +1,6 @@
 import { saveNoteWithPhotos } from './notePhotos';
 import { getLiveFolderId, prepareOwnerRecord } from './owners';
-import { getRecord, saveRecord } from './records';
+import { findRecords, getRecord, saveRecord } from './records';
 import {
   assertWithinLimit,
   countCharacters,
@@ -13,6 +13,14 @@ import { parseNoteHtml } from '../lib/noteHtml';
 /** Returns the note, live or trashed, or null. */
 export function getNote(database, id) {
   return getRecord(database, 'note', id);
+}
+
+/** Returns the folder's notes whose `deletedAt` equals the argument; null selects live ones. */
+export function listFolderNotes(database, folderId, deletedAt = null) {
+  return findRecords(database, 'note', 'folderId = ? AND deletedAt IS ? ORDER BY updatedAt DESC', [
+    folderId,
+    deletedAt,
+  ]);
 }
 
 /**

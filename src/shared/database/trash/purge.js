@@ -1,4 +1,5 @@
 import { formatPhotoTag } from '../../lib/noteHtml';
+import { listFolderNotes } from '../notes';
 import { getDrawingId, listOwnedPhotos } from '../owners';
 import { deleteUnreferencedPhotoFiles } from '../photoFileCleanup';
 import { deleteRecord, findRecords, getRecord, saveRecord } from '../records';
@@ -25,10 +26,7 @@ async function purgeRecord(transaction, type, id) {
   if (!record?.deletedAt) return;
   await deleteRecord(transaction, type, id);
   if (type === 'folder') {
-    const notes = await findRecords(transaction, 'note', 'folderId = ? AND deletedAt = ?', [
-      id,
-      record.deletedAt,
-    ]);
+    const notes = await listFolderNotes(transaction, id, record.deletedAt);
     for (const note of notes) await purgeRecord(transaction, 'note', note.id);
   } else if (type !== 'photo') {
     const drawingId = await getDrawingId(transaction, id);

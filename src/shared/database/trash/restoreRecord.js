@@ -2,15 +2,17 @@ import { getDrawingByOwnerId } from '../drawings';
 import { getEntry } from '../entries';
 import { appendToEntry } from '../entryMerge';
 import { saveNoteWithPhotos } from '../notePhotos';
+import { listFolderNotes } from '../notes';
 import { getLiveFolderId, listOwnedPhotos } from '../owners';
 import { attachPhoto } from '../photos';
-import { deleteRecord, findRecords, getRecord, saveRecord } from '../records';
+import { deleteRecord, getRecord, saveRecord } from '../records';
 
 async function restoreEntry(transaction, entry) {
   const photos = await listOwnedPhotos(transaction, entry.id, entry.deletedAt);
   if (await getEntry(transaction, entry.date)) {
     const drawing = await getDrawingByOwnerId(transaction, entry.id);
-    await appendToEntry(transaction, entry.date, { text: entry.text, photos, drawing });
+    const mergedIds = [entry.id, ...entry.mergedIds];
+    await appendToEntry(transaction, entry.date, { text: entry.text, photos, drawing, mergedIds });
     if (drawing) await deleteRecord(transaction, 'drawing', drawing.id);
     await deleteRecord(transaction, 'entry', entry.id);
     return;
@@ -26,10 +28,7 @@ async function restoreNote(transaction, note) {
 
 async function restoreFolder(transaction, folder) {
   await saveRecord(transaction, 'folder', { ...folder, deletedAt: null });
-  const notes = await findRecords(transaction, 'note', 'folderId = ? AND deletedAt = ?', [
-    folder.id,
-    folder.deletedAt,
-  ]);
+  const notes = await listFolderNotes(transaction, folder.id, folder.deletedAt);
   for (const note of notes) await restoreNote(transaction, note);
 }
 

@@ -16,8 +16,11 @@ const TRASH_ITEMS_SQL = `
     AND NOT EXISTS (SELECT 1 FROM notes WHERE id = photos.ownerId AND deletedAt = photos.deletedAt)`;
 
 /** Returns `{type, id, deletedAt}` for each item in the trash, latest deletion first. */
-export function listTrashItems(database) {
-  return database.getAll(`${TRASH_ITEMS_SQL} ORDER BY deletedAt DESC, id`);
+export function listTrashItems(database, { offset = 0, limit = -1 } = {}) {
+  return database.getAll(`${TRASH_ITEMS_SQL} ORDER BY deletedAt DESC, id LIMIT ? OFFSET ?`, [
+    limit,
+    offset,
+  ]);
 }
 
 export async function countTrashItems(database) {

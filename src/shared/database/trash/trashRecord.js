@@ -2,8 +2,9 @@ import { getTimestamp } from '../../lib/dates';
 import { formatPhotoTag } from '../../lib/noteHtml';
 import { createDeletionTimestamp } from '../deletionTimestamp';
 import { listNotesShowingPhoto, releaseNotePhoto } from '../notePhotos';
+import { listFolderNotes } from '../notes';
 import { listOwnedPhotos, saveUnlessEmpty } from '../owners';
-import { findRecords, getRecord, saveRecord } from '../records';
+import { getRecord, saveRecord } from '../records';
 
 async function trashEntry(transaction, entry, deletedAt) {
   await saveRecord(transaction, 'entry', { ...entry, deletedAt });
@@ -21,9 +22,7 @@ async function trashNote(transaction, note, deletedAt) {
 
 async function trashFolder(transaction, folder, deletedAt) {
   await saveRecord(transaction, 'folder', { ...folder, deletedAt });
-  const notes = await findRecords(transaction, 'note', 'folderId = ? AND deletedAt IS NULL', [
-    folder.id,
-  ]);
+  const notes = await listFolderNotes(transaction, folder.id);
   for (const note of notes) await trashNote(transaction, note, deletedAt);
 }
 
