@@ -29,9 +29,10 @@ function stackDrawings(upperDrawing, lowerDrawing) {
 /**
  * Appends content to the live entry of `date`: `text` after a blank line, `photos` (records) after
  * its photos, even past the photo limit, and `drawing` below its drawing. Throws, and changes
- * nothing, if the result would pass the text or drawing limit.
+ * nothing, if the result would pass the text or drawing limit. The entry keeps `mergedIds`, the
+ * ids of the entries that the content came from, so that an import does not add them again.
  */
-export function appendToEntry(database, date, { text, photos, drawing }) {
+export function appendToEntry(database, date, { text, photos, drawing, mergedIds = [] }) {
   const owner = { type: 'entry', date };
   return database.runTransaction(async (transaction) => {
     const entry = await findOwnerRecord(transaction, owner);
@@ -40,6 +41,7 @@ export function appendToEntry(database, date, { text, photos, drawing }) {
     await saveRecord(transaction, 'entry', {
       ...entry,
       text: mergedText,
+      mergedIds: [...entry.mergedIds, ...mergedIds],
       updatedAt: getTimestamp(),
     });
     for (const photo of photos) await attachPhoto(transaction, owner, photo);

@@ -31,7 +31,7 @@ export async function prepareOwnerRecord(database, owner) {
   if (record) return { ...record, updatedAt };
   const timestamps = { createdAt: updatedAt, updatedAt, deletedAt: null };
   if (owner.type === 'entry') {
-    return { id: database.createId(), date: owner.date, text: '', ...timestamps };
+    return { id: database.createId(), date: owner.date, text: '', mergedIds: [], ...timestamps };
   }
   const folderId = await getLiveFolderId(database, owner.folderId);
   return { id: owner.id, folderId, title: '', bodyHtml: '', ...timestamps };

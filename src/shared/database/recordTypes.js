@@ -10,7 +10,7 @@ export const RECORD_TYPES = {
   },
   entry: {
     table: 'entries',
-    columns: ['id', 'date', 'text', 'createdAt', 'updatedAt', 'deletedAt'],
+    columns: ['id', 'date', 'text', 'mergedIds', 'createdAt', 'updatedAt', 'deletedAt'],
   },
   drawing: {
     table: 'drawings',
@@ -49,10 +49,10 @@ export const RECORD_TYPES = {
   settings: { table: 'settings', columns: ['id', 'preferences'] },
 };
 
-const JSON_COLUMNS = ['strokes', 'keywords', 'preferences'];
+const JSON_COLUMNS = ['strokes', 'keywords', 'mergedIds', 'preferences'];
 
 export function encodeColumn(column, value) {
-  if (JSON_COLUMNS.includes(column)) return JSON.stringify(value);
+  if (JSON_COLUMNS.includes(column)) return JSON.stringify(value ?? []);
   if (typeof value === 'boolean') return Number(value);
   // expo-sqlite passes text as C strings, so a NUL character would cut off the text after it.
   if (typeof value === 'string') return value.replaceAll('\0', '');

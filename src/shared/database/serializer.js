@@ -27,6 +27,7 @@ const DATA_SCHEMAS = {
   entry: z.object({
     date,
     text: z.string(),
+    mergedIds: z.array(id).default([]),
     createdAt: timestamp,
     updatedAt: timestamp,
     deletedAt,

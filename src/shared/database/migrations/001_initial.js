@@ -5,6 +5,7 @@ CREATE TABLE entries (
   createdAt TEXT NOT NULL,
   updatedAt TEXT NOT NULL,
   deletedAt TEXT,
+  mergedIds TEXT NOT NULL DEFAULT '[]',
   text TEXT NOT NULL
 );
 CREATE UNIQUE INDEX liveEntriesByDate ON entries (date) WHERE deletedAt IS NULL;
