@@ -12,6 +12,7 @@ from koyomi.accounts import routes as account_routes
 from koyomi.auth import routes as auth_routes
 from koyomi.backup import routes as backup_routes
 from koyomi.backup.limits import MAX_BATCH_BYTES
+from koyomi.backup.photo_storage import create_photo_directory
 from koyomi.cleanup import run_cleanup_jobs
 from koyomi.database import init_database
 from koyomi.error_handlers import register_error_handlers
@@ -51,6 +52,7 @@ def create_app(
     app.extensions["receipt_verifier"] = receipt_verifier or RejectingReceiptVerifier()
 
     init_database(app, settings)
+    create_photo_directory(settings)
     init_live_updates(app, settings, socket_origins)
     configure_openapi(app)
     register_error_handlers(app)

@@ -27,6 +27,7 @@ def test_startup_names_a_missing_variable(environment, name):
         ("SECRET_KEY", ""),
         ("SMTP_SECURITY", "ssl"),
         ("SMTP_PORT", "mail"),
+        ("PHOTO_DIRECTORY", "/dev/null/photos"),
         ("MAIL_SENDER", "Koyomi"),
         ("TRUSTED_PROXY_COUNT", "-1"),
         ("DATABASE_URL", "sqlite:///koyomi.db"),

@@ -9,7 +9,8 @@ from koyomi.database import db
 
 
 def find_user(email: str) -> User | None:
-    return db.session.scalar(select(User).where(User.email == email))
+    """Return the user with `email`, locked so that a concurrent deletion waits or excludes it."""
+    return db.session.scalar(select(User).filter_by(email=email).with_for_update(key_share=True))
 
 
 def lock_user(user_id: UUID) -> None:

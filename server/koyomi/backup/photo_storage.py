@@ -17,10 +17,18 @@ from werkzeug.utils import secure_filename
 from koyomi.backup.limits import MAX_PHOTO_BYTES, TEMPORARY_FILE_RETENTION
 from koyomi.clock import get_current_time
 from koyomi.errors import ApiError, ErrorCode
-from koyomi.settings import get_settings
+from koyomi.settings import Settings, get_settings
 
 CHUNK_BYTES = 64 * 1024
 DIRECTORY_MODE = 0o700
+
+
+def create_photo_directory(settings: Settings) -> None:
+    """Create PHOTO_DIRECTORY, or exit with its name."""
+    try:
+        settings.photo_directory.mkdir(DIRECTORY_MODE, parents=True, exist_ok=True)
+    except OSError as error:
+        raise SystemExit(f"Invalid configuration. PHOTO_DIRECTORY: {error}") from None
 
 
 def get_photo_path(user_id: UUID, remote_key: str) -> Path:
@@ -31,7 +39,7 @@ def get_photo_path(user_id: UUID, remote_key: str) -> Path:
 def receive_file(stream: IO[bytes], remote_key: str) -> Iterator[Path]:
     """Yield a durable temporary copy of `stream`, whose SHA-256 must be `remote_key`."""
     path = _get_temporary_directory() / uuid4().hex
-    path.parent.mkdir(DIRECTORY_MODE, parents=True, exist_ok=True)
+    path.parent.mkdir(DIRECTORY_MODE, exist_ok=True)
     try:
         with path.open("xb") as file:
             digest = hashlib.sha256()
