@@ -22,16 +22,17 @@ export async function startInBrowser() {
   const services = createBrowserServices();
   exposePreviewControls(services);
   await window.koyomiOptions?.beforeLaunch?.(window.koyomi);
-  registerRootComponent(() => (
-    <>
-      <App services={services} />
-      <NotificationOverlay notifier={services.notifier} />
-    </>
-  ));
 
   const sampleDayCount = Number(new URLSearchParams(window.location.search).get('sampleDays'));
   if (sampleDayCount > 0) {
     window.history.replaceState(null, '', window.location.pathname);
     await requestSampleLibrary(services, sampleDayCount);
   }
+
+  registerRootComponent(() => (
+    <>
+      <App services={services} />
+      <NotificationOverlay notifier={services.notifier} />
+    </>
+  ));
 }

@@ -3,7 +3,12 @@ import { useCallback, useEffect, useState } from 'react';
 import { loadSettings } from '../shared/stores/settingsStore';
 
 async function runStartup(services) {
-  const [, result] = await Promise.allSettled([loadSettings(), services.openDatabase()]);
+  const [result] = await Promise.allSettled([
+    services.openDatabase(),
+    loadSettings(),
+    // An export or an import that was killed can leave gigabytes here.
+    services.fileStorage.deleteDirectory('temporary'),
+  ]);
   return { database: result.value, error: result.reason };
 }
 

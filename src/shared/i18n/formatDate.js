@@ -8,6 +8,7 @@ dayjs.extend(utc);
 const PATTERNS = {
   year: { ja: 'YYYY年', en: 'YYYY' },
   month: { ja: 'M月', en: 'MMMM' },
+  shortMonth: { ja: 'M月', en: 'MMM' },
   day: { ja: 'D日', en: 'D' },
   weekday: { ja: 'dddd', en: 'dddd' },
   shortWeekday: { ja: 'dd', en: 'ddd' },

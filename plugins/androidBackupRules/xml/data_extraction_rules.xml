@@ -1,0 +1,16 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Android 12 and higher. -->
+<data-extraction-rules>
+  <cloud-backup>
+    <exclude domain="root" path="." />
+    <exclude domain="file" path="." />
+    <exclude domain="database" path="." />
+    <exclude domain="sharedpref" path="." />
+    <exclude domain="external" path="." />
+  </cloud-backup>
+  <!-- Shared preferences hold the session token, whose key cannot leave the device. -->
+  <device-transfer>
+    <include domain="file" path="." />
+    <include domain="database" path="." />
+  </device-transfer>
+</data-extraction-rules>
