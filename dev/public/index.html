@@ -32,6 +32,10 @@
       svg {
         flex-shrink: 0;
       }
+      /* A native multiline TextInput grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

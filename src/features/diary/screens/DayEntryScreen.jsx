@@ -1,0 +1,23 @@
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
+import { QueryContent } from '../../../shared/components/QueryContent';
+import { Screen } from '../../../shared/components/Screen';
+import { useAutosave } from '../../../shared/hooks/useAutosave';
+import { EntryEditor } from '../components/EntryEditor';
+import { useEntrySession } from '../queries/entryQueries';
+
+export function DayEntryScreen({ route }) {
+  const { date } = route.params;
+  const autosave = useAutosave();
+  const sessionQuery = useEntrySession(date, autosave);
+
+  return (
+    <Screen background="surface" hasBottomInset={false}>
+      {!sessionQuery.data && <NavigationHeader />}
+      <QueryContent query={sessionQuery}>
+        {(session) => (
+          <EntryEditor key={session.id} date={date} session={session} autosave={autosave} />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
