@@ -1,17 +1,96 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
 
+import { NotificationNotice } from './NotificationNotice';
+import { ReminderForm } from './ReminderForm';
+import { ReminderList } from './ReminderList';
+import { Notice } from '../../../shared/components/Notice';
 import { Sheet } from '../../../shared/components/Sheet';
+import { Skeleton } from '../../../shared/components/Skeleton';
+import { MAX_REMINDERS_PER_DATE } from '../../../shared/database/reminders';
 import { useDateFormat } from '../../../shared/hooks/useDateFormat';
+import { useToday } from '../../../shared/hooks/useToday';
+import { useReminders } from '../queries/reminderQueries';
+
+function SheetContent({ date, form }) {
+  const { t } = useTranslation('reminders');
+  const today = useToday();
+  const { data: reminders, isError, refetch } = useReminders(date);
+
+  if (isError) {
+    return (
+      <Notice
+        icon={CircleAlert}
+        message={t('failure.loadTitle')}
+        actionLabel={t('retry')}
+        onAction={refetch}
+      />
+    );
+  }
+  if (!reminders) {
+    return (
+      <View className="-mx-screenMargin">
+        <Skeleton rowCount={3} rowClassName="h-buttonHeight rounded-button" />
+      </View>
+    );
+  }
+
+  const isPastDate = date < today;
+  const canAdd = !isPastDate && reminders.length < MAX_REMINDERS_PER_DATE;
+  const refusalKey = isPastDate ? 'pastDate' : 'errors.too_many_reminders';
+  return (
+    <View className="gap-4">
+      {reminders.some(({ state }) => state !== 'fired') && <NotificationNotice />}
+      {reminders.length > 0 && <ReminderList reminders={reminders} />}
+      {canAdd ? (
+        form
+      ) : (
+        <Notice
+          icon={Info}
+          tone="neutral"
+          message={t(refusalKey, { limit: MAX_REMINDERS_PER_DATE })}
+        />
+      )}
+    </View>
+  );
+}
 
 export function ReminderSheet({ date, isOpen, onClose }) {
   const { t } = useTranslation('reminders');
   const { formatDate } = useDateFormat();
+  // The form unmounts when the sheet closes, so the typed title is kept here.
+  const [title, setTitle] = useState('');
+  const [createdCount, setCreatedCount] = useState(0);
+
+  function resetForm() {
+    Keyboard.dismiss();
+    setTitle('');
+    setCreatedCount((count) => count + 1);
+  }
+
   return (
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
       caption={formatDate(date, 'monthDayWeekday')}
-      title={t('buttons.reminder')}
-    />
+      title={t('title')}
+      canDragContent={false}
+    >
+      <SheetContent
+        date={date}
+        form={
+          <ReminderForm
+            key={createdCount}
+            date={date}
+            title={title}
+            onChangeTitle={setTitle}
+            onCreated={resetForm}
+          />
+        }
+      />
+    </Sheet>
   );
 }
