@@ -53,7 +53,7 @@ async function requestPermission() {
 }
 
 function buildTrigger(when) {
-  if (when <= Date.now()) return IS_ANDROID ? { channelId: CHANNEL_ID } : null;
+  if (when <= Date.now()) return { channelId: CHANNEL_ID };
   return {
     type: Notifications.SchedulableTriggerInputTypes.DATE,
     date: Math.max(when, Date.now() + MIN_TRIGGER_DELAY_MILLISECONDS),

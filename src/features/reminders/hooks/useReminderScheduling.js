@@ -32,7 +32,7 @@ export function useReminderScheduling() {
     const reminder = await schedulerRef.current.handleResponse(response);
     if (!reminder) return;
     if (response.action === 'open') {
-      navigation.navigate('DayEntry', { date: reminder.date });
+      navigation.navigate('DayEntry', { date: reminder.date }, { pop: true });
     } else {
       const time = formatTimestamp(reminder.snoozedUntil, 'time', i18n.language);
       showToast(i18n.t('reminders:snoozedUntil', { time }));
