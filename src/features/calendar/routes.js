@@ -1,1 +1,3 @@
-export const calendarRoutes = [];
+export const calendarRoutes = [
+  { name: 'OnThisDay', getComponent: () => require('./screens/OnThisDayScreen').OnThisDayScreen },
+];

@@ -1,1 +1,3 @@
-export const childProfilesRoutes = [];
+export const childProfilesRoutes = [
+  { name: 'Children', getComponent: () => require('./screens/ChildrenScreen').ChildrenScreen },
+];
