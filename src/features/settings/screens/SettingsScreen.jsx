@@ -7,13 +7,19 @@ import { ListSection } from '../../../shared/components/ListSection';
 import { Screen } from '../../../shared/components/Screen';
 import { TitleHeader } from '../../../shared/components/TitleHeader';
 import { LANGUAGE_OPTIONS } from '../../../shared/stores/settingsSchema';
+import { AppLockSettings } from '../../appLock/components/AppLockSettings';
+import { NotificationNotice } from '../../reminders/components/NotificationNotice';
+import { useHasActiveReminders } from '../../reminders/queries/reminderQueries';
+import { CalendarSection } from '../components/CalendarSection';
 import { LinkRow } from '../components/LinkRow';
 import { OptionRow } from '../components/OptionRow';
 import { PremiumRow } from '../components/PremiumRow';
 import { ThemePicker } from '../components/ThemePicker';
+import { TrashRow } from '../components/TrashRow';
 
 export function SettingsScreen() {
   const { t } = useTranslation('settings');
+  const { data: hasActiveReminders } = useHasActiveReminders();
   const scrollRef = useRef(null);
   useScrollToTop(scrollRef);
 
@@ -21,6 +27,7 @@ export function SettingsScreen() {
     <Screen hasBottomInset={false}>
       <TitleHeader caption={t('appName')} title={t('tabs.Settings')} />
       <ScrollView ref={scrollRef} contentContainerClassName="gap-5 px-screenMargin pb-8 pt-2">
+        {hasActiveReminders && <NotificationNotice />}
         <ListSection>
           <PremiumRow />
           <LinkRow routeName="AccountBackup" />
@@ -28,15 +35,21 @@ export function SettingsScreen() {
         <ListSection title={t('theme.label')}>
           <ThemePicker />
         </ListSection>
+        <CalendarSection />
         <ListSection title={t('sections.general')}>
           <LinkRow routeName="Children" />
+          <LinkRow routeName="ButtonLayout" />
           <OptionRow settingKey="language" options={LANGUAGE_OPTIONS} />
         </ListSection>
+        <AppLockSettings />
         <ListSection title={t('sections.data')}>
           <LinkRow routeName="Book" />
           <LinkRow routeName="Export" />
           <LinkRow routeName="Import" />
-          <LinkRow routeName="Trash" />
+          <TrashRow />
+        </ListSection>
+        <ListSection>
+          <LinkRow routeName="About" />
         </ListSection>
       </ScrollView>
     </Screen>
