@@ -1,0 +1,3 @@
+export function sendMessage(type, payload) {
+  window.ReactNativeWebView.postMessage(JSON.stringify({ type, payload }));
+}
