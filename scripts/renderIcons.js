@@ -3,11 +3,11 @@ const path = require('node:path');
 
 const { chromium } = require('@playwright/test');
 
+const { android, primaryColor } = require('../app.json').expo;
 const { bundleForNode } = require('../benchmarks/support/bundleForNode');
 const { getLaunchOptions } = require('../dev/scripts/chromium');
 
 const { buildMascotSvg } = require(bundleForNode(require.resolve('../src/shared/lib/mascotSvg')));
-const { android, primaryColor } = require('../app.json').expo;
 
 const MASCOT = buildMascotSvg('happy', { accent: primaryColor, border: '#8A858040' });
 

@@ -1,7 +1,16 @@
 import { createSampleDrawing } from './drawings';
 import { drawLandscape } from './pictures';
 import { createRandom } from './random';
-import { FOLDERS, KEYWORDS, NOTES, OPENING_SENTENCES, REMINDER_TITLES, SENTENCES } from './texts';
+import {
+  DESTINATIONS,
+  FOLDERS,
+  KEYWORDS,
+  NOTES,
+  OPENING_SENTENCES,
+  REMINDER_TITLES,
+  SENTENCES,
+  SOUVENIRS,
+} from './texts';
 import { importPhotoFile } from '../../src/features/photos/lib/photoFiles';
 import { countLiveRecords } from '../../src/shared/database/recordCounts';
 import { saveRecord } from '../../src/shared/database/records';
@@ -12,6 +21,7 @@ import { getPhotoPath, getThumbnailPath } from '../../src/shared/lib/photoPaths'
 // 3,650 days give 3,650 entries and about 1,000 notes, 5,000 photos and 500 drawings.
 const NOTES_PER_DAY = 1000 / 3650;
 const DRAWINGS_PER_ENTRY = 500 / 3650;
+const TRIPS_PER_ENTRY = 0.03;
 const ENTRY_PHOTO_COUNTS = [0, 0, 0, 0, 1, 1, 2, 2, 3, 4];
 const PICTURE_COUNT = 6;
 
@@ -63,6 +73,9 @@ function buildTimestamps(date) {
 async function addEntry(context, date, textLength) {
   const { transaction, random } = context;
   let text = `${random.pickElement(OPENING_SENTENCES)}\n`;
+  if (random.nextFraction() < TRIPS_PER_ENTRY) {
+    text += `${random.pickElement(DESTINATIONS)}のお土産に${random.pickElement(SOUVENIRS)}をもらった。`;
+  }
   while (text.length < textLength) text += random.pickElement(SENTENCES);
   const entry = { id: random.createId(), date, text, ...buildTimestamps(date) };
   await saveRecord(transaction, 'entry', entry);

@@ -36,6 +36,13 @@ export const SENTENCES = [
   'スーパーでりんごが安かったので、ジャムにした。',
 ];
 
+// Few entries name a trip, which gives search some rare words.
+export const DESTINATIONS =
+  '函館 小樽 弘前 盛岡 仙台 鎌倉 箱根 軽井沢 飛騨高山 伊勢志摩 奈良 倉敷 尾道 別府 湯布院 那覇'.split(
+    ' ',
+  );
+export const SOUVENIRS = '煎餅 羊羹 饅頭 蜂蜜 漬物 抹茶 カステラ クッキー 干物 手ぬぐい'.split(' ');
+
 export const KEYWORDS = ['動物園', '公園', '海', '夕焼け', '旅行', '散歩', '誕生日', '山', '空'];
 
 export const FOLDERS = [

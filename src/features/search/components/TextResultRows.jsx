@@ -51,7 +51,7 @@ export function EntryResultRow({ row }) {
       row={row}
       titleSegments={[{ text: formatDate(entry.date, 'fullDateWeekday') }]}
       bodySegments={bodySegments}
-      onPress={() => navigation.navigate('DayEntry', { date: entry.date })}
+      onPress={() => navigation.navigate('DayEntry', { date: entry.date }, { pop: true })}
     />
   );
 }
@@ -71,7 +71,7 @@ export function NoteResultRow({ row }) {
         note.title.trim() ? buildSnippet(note.title, terms) : [{ text: t('untitledNote') }]
       }
       bodySegments={bodySegments}
-      onPress={() => navigation.navigate('NoteEditor', { noteId: note.id })}
+      onPress={() => navigation.navigate('NoteEditor', { noteId: note.id }, { pop: true })}
     />
   );
 }
