@@ -1,3 +1,4 @@
+import './cancelClickAfterDrag';
 import './shims';
 
 import { registerRootComponent } from 'expo';

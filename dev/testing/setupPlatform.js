@@ -19,7 +19,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageCode: 'en' }]),
+  getCalendars: jest.fn(() => [{ timeZone: 'Asia/Tokyo' }]),
+}));
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheetMock'));
 // FlashList renders nothing without native layout measurements.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));

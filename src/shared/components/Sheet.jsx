@@ -1,5 +1,6 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,10 +30,16 @@ function SheetBackdrop(props) {
 export function Sheet({ isOpen, onClose, caption, title, canDragContent = true, children }) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
   const modalRef = useRef(null);
   const isPresentedRef = useRef(false);
 
   useBackButton(isOpen, onClose);
+  // A notification tap can open another screen underneath the sheet.
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', onClose) : undefined),
+    [isOpen, navigation, onClose],
+  );
   useEffect(() => {
     // Calling dismiss() on a modal that is not presented blocks its next present().
     if (isOpen === isPresentedRef.current) return;
