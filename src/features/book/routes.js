@@ -1,1 +1,3 @@
-export const bookRoutes = [];
+export const bookRoutes = [
+  { name: 'Book', getComponent: () => require('./screens/BookScreen').BookScreen },
+];
