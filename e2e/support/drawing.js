@@ -1,5 +1,22 @@
+/** Matches one label of `namespace` in either language. */
+function buildLabelPattern(namespace, selectLabel) {
+  const labels = ['en', 'ja'].map((language) =>
+    selectLabel(require(`../../src/shared/i18n/locales/${language}/${namespace}.json`)),
+  );
+  return new RegExp(`^(${labels.join('|')})$`);
+}
+
 function getCanvas(app) {
-  return app.getControl('img', /^(Handwriting canvas|手書きキャンバス)$/);
+  return app.getControl(
+    'img',
+    buildLabelPattern('drawing', (texts) => texts.canvas),
+  );
+}
+
+/** From the calendar, opens today's entry in drawing mode. */
+async function openDrawingMode(app) {
+  await app.pressButton(buildLabelPattern('calendar', (texts) => texts.writeToday));
+  await app.pressButton(buildLabelPattern('common', (texts) => texts.buttons.draw));
 }
 
 /** In drawing mode, drags through `points`: [x, y] offsets from the canvas's top left corner. */
@@ -15,4 +32,4 @@ async function drawStroke(app, points) {
   await mouse.up();
 }
 
-module.exports = { drawStroke, getCanvas };
+module.exports = { drawStroke, getCanvas, openDrawingMode };

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,16 +8,11 @@ import { DrawingPreview } from './DrawingPreview';
 
 const DEFAULT_VIEWPORT_HEIGHT = 400;
 
-function EditableDrawing({ editor }) {
+function EditableDrawing({ store, onPress }) {
   const { t } = useTranslation('drawing');
-  const drawing = useStore(editor.store, (state) => state.drawing);
+  const drawing = useStore(store, (state) => state.drawing);
   return (
-    <Pressable
-      role="button"
-      aria-label={t('edit')}
-      onPress={() => editor.startDrawing()}
-      className="active:opacity-80"
-    >
+    <Pressable role="button" aria-label={t('edit')} onPress={onPress} className="active:opacity-80">
       <DrawingPreview drawing={drawing} />
     </Pressable>
   );
@@ -28,6 +23,16 @@ export const DrawingCanvas = memo(function DrawingCanvas({
   editor,
   viewportHeight = DEFAULT_VIEWPORT_HEIGHT,
 }) {
-  if (editor.isDrawing) return <DrawingPad store={editor.store} height={viewportHeight} />;
-  return editor.hasStrokes ? <EditableDrawing editor={editor} /> : null;
+  const [pressedY, setPressedY] = useState();
+
+  function startDrawingAtPress(event) {
+    setPressedY(event?.nativeEvent.locationY);
+    editor.startDrawing();
+  }
+
+  if (editor.isDrawing) {
+    return <DrawingPad store={editor.store} height={viewportHeight} initialCenterY={pressedY} />;
+  }
+  if (!editor.hasStrokes) return null;
+  return <EditableDrawing store={editor.store} onPress={startDrawingAtPress} />;
 });

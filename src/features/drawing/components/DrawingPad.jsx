@@ -23,18 +23,22 @@ function ScrollIndicator({ viewport, canvasHeight }) {
   );
 }
 
-/** Drawing mode: a viewport onto the canvas, above the buttons that scroll and extend it. */
-export function DrawingPad({ store, height }) {
+/**
+ * Drawing mode: a viewport onto the canvas, above the buttons that scroll and extend it.
+ * `height` and `initialCenterY` are in points.
+ */
+export function DrawingPad({ store, height, initialCenterY = 0 }) {
   const { t } = useTranslation('drawing');
   const canvasWidth = useStore(store, (state) => state.drawing.width);
   const canvasHeight = useStore(store, (state) => state.canvasHeight);
   const [layout, setLayout] = useState({ width: canvasWidth, height });
-  const [scrollOffset, setScrollOffset] = useState(0);
+  const [scrollOffset, setScrollOffset] = useState(null);
 
   const scale = layout.width / canvasWidth;
   const visibleHeight = layout.height / scale;
   const maxScrollOffset = Math.max(0, canvasHeight - visibleHeight);
-  const top = clampValue(scrollOffset, 0, maxScrollOffset);
+  const initialScrollOffset = initialCenterY / scale - visibleHeight / 2;
+  const top = clampValue(scrollOffset ?? initialScrollOffset, 0, maxScrollOffset);
   const viewport = { top, width: canvasWidth, height: visibleHeight, scale };
 
   function updateLayout({ nativeEvent }) {

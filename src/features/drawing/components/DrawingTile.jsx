@@ -12,7 +12,7 @@ export const TILE_HEIGHT = 180;
 
 const GRID_SPACING = TILE_HEIGHT / 10;
 const GRID_COLUMN_COUNT = 19;
-const GRID_COLOR = '#28242226';
+const GRID_COLOR = '#28242233';
 
 function buildGridPathData(top, width) {
   let pathData = '';

@@ -77,7 +77,7 @@ export function DrawingTools({ editor }) {
       <ColorSwatches
         selectedColor={pen.color}
         onSelect={(color) => updatePen({ color })}
-        className={isNarrow ? 'w-[178px]' : 'px-1'}
+        className={isNarrow ? 'w-[178px]' : 'w-[94%] min-w-[354px] self-center'}
       />
     </View>
   );
