@@ -2,6 +2,7 @@ import { findOwnerRecord, getDrawingId, prepareOwnerRecord, saveUnlessEmpty } fr
 import { deleteRecord, findRecords, saveRecord } from './records';
 import {
   assertWithinLimit,
+  MAX_DRAWING_HEIGHT,
   MAX_DRAWING_POINT_COUNT,
   MAX_DRAWING_STROKE_COUNT,
 } from '../lib/limits';
@@ -26,6 +27,7 @@ export async function getDrawing(database, owner) {
 export function saveDrawing(database, owner, { strokes, width, height }) {
   return database.runTransaction(async (transaction) => {
     assertStrokesWithinLimits(strokes);
+    assertWithinLimit('drawing_too_large', height, MAX_DRAWING_HEIGHT);
     const ownerRecord = await prepareOwnerRecord(transaction, owner);
     const drawingId = await getDrawingId(transaction, ownerRecord.id);
     if (strokes.length > 0) {

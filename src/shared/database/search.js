@@ -1,4 +1,4 @@
-import { findRecords } from './records';
+import { decodeRow, RECORD_TYPES } from './recordTypes';
 import { SEARCH_INDEXES, tokenizeText } from './searchIndex';
 
 // Tokens are base-36 numbers, so no character of a term is read as FTS5 syntax.
@@ -6,27 +6,27 @@ function buildMatchExpression(terms) {
   return terms.map((term) => `"${tokenizeText(term)}"`).join(' AND ');
 }
 
-/** Counts the live records of `type` that contain all of the normalised `terms`. */
-export async function countMatches(database, type, terms) {
-  const { table } = SEARCH_INDEXES[type];
-  const row = await database.getFirst(
-    `SELECT count(*) AS matchCount FROM ${table} WHERE ${table} MATCH ?`,
-    [buildMatchExpression(terms)],
-  );
-  return row.matchCount;
-}
-
-/** Returns one page of those records, newest first. */
-export async function listMatches(database, type, terms, { offset, limit }) {
-  const { table } = SEARCH_INDEXES[type];
+/**
+ * Returns one page of the live `records` of `type` that contain all of the normalised `terms`,
+ * newest first, and the `totalCount` of such records (0 for an empty page).
+ */
+export async function findMatches(database, type, terms, { offset, limit }) {
+  const indexTable = SEARCH_INDEXES[type].table;
+  // Phrase matching is the costly step, so the count and the page share one evaluation of it.
   const rows = await database.getAll(
-    `SELECT recordId FROM ${table} JOIN searchDocuments ON documentId = ${table}.rowid
-     WHERE ${table} MATCH ? ORDER BY sortKey DESC, documentId DESC LIMIT ? OFFSET ?`,
+    `WITH matches AS MATERIALIZED (
+       SELECT rowid AS documentId FROM ${indexTable} WHERE ${indexTable} MATCH ?
+     ), page AS (
+       SELECT * FROM matches CROSS JOIN searchDocuments USING (documentId)
+       ORDER BY sortKey DESC, documentId DESC LIMIT ? OFFSET ?
+     )
+     SELECT records.*, (SELECT count(*) FROM matches) AS totalCount
+     FROM page CROSS JOIN ${RECORD_TYPES[type].table} AS records ON id = recordId
+     ORDER BY sortKey DESC, documentId DESC`,
     [buildMatchExpression(terms), limit, offset],
   );
-  const ids = rows.map((row) => row.recordId);
-  const records = await findRecords(database, type, 'id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(ids),
-  ]);
-  return records.sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
+  return {
+    records: rows.map(({ totalCount, ...row }) => decodeRow(row)),
+    totalCount: rows[0]?.totalCount ?? 0,
+  };
 }

@@ -3,7 +3,7 @@ import fastCheck from 'fast-check';
 import { moveEntry, saveEntryText } from './entries';
 import { createNote } from './notes';
 import { setPhotoKeywords } from './photos';
-import { countMatches, listMatches } from './search';
+import { findMatches } from './search';
 import { restoreRecord } from './trash/restoreRecord';
 import { trashRecord } from './trash/trashRecord';
 import { createTestDatabase } from '../../../dev/testing/database';
@@ -13,8 +13,12 @@ import { splitSearchTerms } from '../lib/searchText';
 
 const DATE = '2026-11-03';
 
-function searchRecords(database, type, query, page = { offset: 0, limit: 100 }) {
-  return listMatches(database, type, splitSearchTerms(query), page);
+async function searchRecords(database, type, query, page = { offset: 0, limit: 100 }) {
+  return (await findMatches(database, type, splitSearchTerms(query), page)).records;
+}
+
+async function countMatches(database, type, terms) {
+  return (await findMatches(database, type, terms, { offset: 0, limit: 1 })).totalCount;
 }
 
 async function countEntryMatches(query, text) {

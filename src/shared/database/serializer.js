@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { SETTINGS_RECORD_ID } from './settingsRecord';
 import { UserFacingError } from '../lib/errors';
+import { MAX_DRAWING_HEIGHT } from '../lib/limits';
 import { parseNoteHtml } from '../lib/noteHtml';
 import { folderColors } from '../styles/tokens';
 
@@ -36,8 +37,8 @@ const DATA_SCHEMAS = {
     ownerType,
     ownerId: id,
     strokes: z.array(stroke),
-    width: positiveNumber,
-    height: positiveNumber,
+    width: z.number().min(100),
+    height: positiveNumber.max(MAX_DRAWING_HEIGHT),
     updatedAt: timestamp,
   }),
   photo: z.object({

@@ -5,6 +5,7 @@ export const MAX_TEXT_LENGTH = 100_000;
 export const MAX_NOTE_HTML_LENGTH = 2_000_000;
 export const MAX_DRAWING_POINT_COUNT = 100_000;
 export const MAX_DRAWING_STROKE_COUNT = 30_000;
+export const MAX_DRAWING_HEIGHT = 100_000;
 export const MAX_NOTE_TITLE_LENGTH = 200;
 export const MAX_FOLDER_NAME_LENGTH = 50;
 export const MAX_ENTRY_PHOTO_COUNT = 30;

@@ -1,4 +1,4 @@
-import { countMatches, listMatches } from '../../../shared/database/search';
+import { findMatches } from '../../../shared/database/search';
 
 export const RESULT_TYPES = ['entry', 'note', 'photo'];
 export const MAX_QUERY_LENGTH = 200;
@@ -9,9 +9,8 @@ const NEXT_PAGE_SIZE = 30;
 
 /** Returns the page of `type` matches that starts at `offset`, with the count of all matches. */
 export async function loadSearchPage(database, type, terms, offset) {
-  const totalCount = await countMatches(database, type, terms);
   const limit = offset === 0 ? FIRST_PAGE_SIZE : NEXT_PAGE_SIZE;
-  const records = totalCount > 0 ? await listMatches(database, type, terms, { offset, limit }) : [];
+  const { records, totalCount } = await findMatches(database, type, terms, { offset, limit });
   return {
     terms,
     records,

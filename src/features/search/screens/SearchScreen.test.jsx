@@ -31,10 +31,10 @@ test('searches 300 ms after the last keystroke', async () => {
 
 test('keeps the results of a later query when an earlier one finishes last', async () => {
   await renderApp(services, 'Search');
-  const { getFirst } = services.database;
-  jest.spyOn(services.database, 'getFirst').mockImplementationOnce(async (...parameters) => {
+  const { getAll } = services.database;
+  jest.spyOn(services.database, 'getAll').mockImplementationOnce(async (...parameters) => {
     await new Promise((resolve) => setTimeout(resolve, 2000));
-    return getFirst(...parameters);
+    return getAll(...parameters);
   });
 
   typeQuery('park');

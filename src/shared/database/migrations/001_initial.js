@@ -109,4 +109,8 @@ CREATE TABLE searchDocuments (
 CREATE VIRTUAL TABLE entrySearch USING fts5(tokens, content='', contentless_delete=1, tokenize='ascii');
 CREATE VIRTUAL TABLE noteSearch USING fts5(tokens, content='', contentless_delete=1, tokenize='ascii');
 CREATE VIRTUAL TABLE photoSearch USING fts5(tokens, content='', contentless_delete=1, tokenize='ascii');
+
+-- Small leaf pages let a phrase query skip most of a common character's position list.
+INSERT INTO entrySearch (entrySearch, rank) VALUES ('pgsz', 500);
+INSERT INTO noteSearch (noteSearch, rank) VALUES ('pgsz', 500);
 `;
