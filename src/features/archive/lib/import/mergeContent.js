@@ -1,0 +1,40 @@
+import { isGroupWithinLimits } from './recordLimits';
+import { getDrawingByOwnerId } from '../../../../shared/database/drawings';
+
+function removeParagraphs(text, paragraphs) {
+  return `\n\n${text}\n\n`.replace(`\n\n${paragraphs}\n\n`, '\n\n').slice(2, -2);
+}
+
+/** A merge moves a stroke down, so the key leaves out its y coordinates. */
+function getStrokeKey({ color, width, points }) {
+  return JSON.stringify([color, width, points.map(([x, , time]) => [x, time])]);
+}
+
+function removeStrokes(drawing, removedStrokes) {
+  const removedKeys = new Set(removedStrokes.map(getStrokeKey));
+  const strokes = drawing.strokes.filter((stroke) => !removedKeys.delete(getStrokeKey(stroke)));
+  return strokes.length > 0 ? { ...drawing, strokes } : null;
+}
+
+/**
+ * Returns the `text`, `drawing` and `mergedIds` that an entry's RecordGroup appends to
+ * `storedEntry`, or null if the result would pass a limit.
+ */
+export async function selectMergeContent(database, storedEntry, { record, drawing }) {
+  const storedStrokes = (await getDrawingByOwnerId(database, storedEntry.id))?.strokes ?? [];
+  const content = {
+    text: record.text,
+    drawing,
+    mergedIds: [record.id, ...record.mergedIds].filter((id) => id !== storedEntry.id),
+  };
+  // When two phones exchange archives, the entry comes back with this phone's content inside it.
+  if (record.mergedIds.includes(storedEntry.id)) {
+    if (storedEntry.text) content.text = removeParagraphs(record.text, storedEntry.text);
+    if (drawing) content.drawing = removeStrokes(drawing, storedStrokes);
+  }
+
+  const text = [storedEntry.text, content.text].filter(Boolean).join('\n\n');
+  const strokes = [...storedStrokes, ...(content.drawing?.strokes ?? [])];
+  const mergedGroup = { type: 'entry', record: { text }, photos: [], drawing: { strokes } };
+  return isGroupWithinLimits(mergedGroup) ? content : null;
+}

@@ -1,0 +1,32 @@
+import { createTaskMonitor } from './taskMonitor';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('waits for no timer within a time slice', async () => {
+  await createTaskMonitor().yieldIfDue();
+
+  expect(jest.getTimerCount()).toBe(0);
+});
+
+test('reports the completed entries and notes when a time slice ends', async () => {
+  const onProgress = jest.fn();
+  const monitor = createTaskMonitor({ onProgress, totalCount: 5 });
+  for (const type of ['entry', 'folder', 'note']) await monitor.completeGroup({ type });
+  jest.advanceTimersByTime(50);
+
+  await Promise.all([monitor.yieldIfDue(), jest.runAllTimersAsync()]);
+
+  expect(onProgress).toHaveBeenLastCalledWith({ completedCount: 2, totalCount: 5 });
+});
+
+test('lets a queued event abort the task when a time slice ends', async () => {
+  const controller = new AbortController();
+  const monitor = createTaskMonitor({ signal: controller.signal });
+  jest.advanceTimersByTime(50);
+  setTimeout(() => controller.abort());
+
+  const result = Promise.all([monitor.yieldIfDue(), jest.runAllTimersAsync()]);
+
+  await expect(result).rejects.toThrow('aborted');
+});
