@@ -1,1 +1,4 @@
-export const archiveRoutes = [];
+export const archiveRoutes = [
+  { name: 'Export', getComponent: () => require('./screens/ExportScreen').ExportScreen },
+  { name: 'Import', getComponent: () => require('./screens/ImportScreen').ImportScreen },
+];

@@ -1,0 +1,18 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { IconRow } from './IconRow';
+import { RecordCounts } from '../../../shared/components/RecordCounts';
+
+/** The card at the top of each step. It takes IconRow's props, and announces its title. */
+export function StatusCard({ counts, children, ...headerProps }) {
+  const { title } = headerProps;
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(title), [title]);
+  return (
+    <View className="gap-4 rounded-card bg-surface p-gutter">
+      <IconRow {...headerProps} />
+      {counts && <RecordCounts counts={counts} />}
+      {children}
+    </View>
+  );
+}
