@@ -64,8 +64,9 @@ async function runStack() {
     prefixColors: ['auto'],
   });
   // Expo shows its QR code and reads its keyboard shortcuts only when it owns the terminal.
-  const expo = spawn(process.execPath, [EXPO_PATH, 'start', 'dev', `--port=${PORTS.expo}`], {
-    cwd: ROOT_DIRECTORY,
+  const expo = spawn(process.execPath, [EXPO_PATH, 'start', `--port=${PORTS.expo}`], {
+    // NativeWind loads the Expo config of the working directory, and the root's is production's.
+    cwd: path.join(ROOT_DIRECTORY, 'dev'),
     stdio: 'inherit',
   });
   expo.once('exit', (exitCode) => {
