@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Share from 'lucide-react-native/icons/share';
@@ -52,15 +51,13 @@ export function ExportResult({ counts, parts, onShare }) {
           <ListRow
             key={part.path}
             label={part.fileName}
-            description={formatByteCount(part.byteCount)}
+            description={t(part.isShared ? 'export.sharedSize' : 'export.unsharedSize', {
+              size: formatByteCount(part.byteCount),
+            })}
             hasChevron={false}
             onPress={() => onShare(part)}
           >
-            <Icon
-              icon={part.isShared ? Check : Share}
-              color={part.isShared ? 'success' : 'textMuted'}
-              size={18}
-            />
+            <Icon icon={Share} color="textMuted" size={18} />
           </ListRow>
         ))}
       </ListSection>

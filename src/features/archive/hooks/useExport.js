@@ -23,6 +23,7 @@ export function useExport() {
   useLeaveConfirmation((task.isPending && 'exporting') || (hasUnsharedParts && 'unshared'));
   useEffect(() => () => void deleteExportFiles(fileStorage).catch(showErrorToast), [fileStorage]);
 
+  // The share sheet does not report whether the file was saved, so a part can be shared again.
   function sharePart({ path }) {
     runWithSystemInterface(() => sharing.shareFile(fileStorage.getUri(path), 'application/zip'))
       .then(() => setSharedPaths((paths) => [...paths, path]))

@@ -38,6 +38,7 @@ export function openDayOneSource({ reader, members }, computeSha256, monitor) {
     members.map((member) => [member.path.toLowerCase().match(PHOTO_PATH_PATTERN)?.[1], member]),
   );
   const findPhotoMember = (md5) => photoMembersByMd5.get(md5.toLowerCase());
+  const context = { computeSha256, findPhotoMember };
 
   return {
     format: 'dayOne',
@@ -46,9 +47,10 @@ export function openDayOneSource({ reader, members }, computeSha256, monitor) {
       let entryCount = 0;
       for (const member of members.filter(({ path }) => /\.json$/i.test(path))) {
         for await (const { key, value } of iterateJournalEntries(reader, member, monitor)) {
-          entryCount += 1;
           const location = `${member.path}: entries[${key}]`;
-          yield await convertDayOneEntry(value, location, { computeSha256, findPhotoMember });
+          const group = await convertDayOneEntry(value, location, context);
+          if (group.record) entryCount += 1;
+          yield group;
         }
       }
       if (entryCount === 0) {

@@ -56,6 +56,7 @@ test('rejects a truncated ZIP file', () =>
 test.each([
   ['no member', {}],
   ['a plain-text export', { 'Journal.txt': 'Hello' }],
+  ['another diary’s entries', { 'diary.json': { entries: [{ day: 1, body: 'Hello' }] } }],
   ['another app’s JSON', { 'manifest.json': { name: 'Other' }, 'data.json': [1] }],
 ])('rejects a ZIP file with %s', (_, members) =>
   expectRejection(buildZip(members), 'archive_unrecognized'),
