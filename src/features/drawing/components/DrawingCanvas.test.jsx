@@ -139,6 +139,20 @@ test('discards a stroke whose touch the system cancels', async () => {
   expect(await readSavedStrokes()).toEqual([createDot(30, 40, '#282422')]);
 });
 
+test('keeps the strokes under the eraser when drawing mode ends during its gesture', async () => {
+  const strokes = [createDot(60, 60)];
+  const { readSavedStrokes } = await openCanvas({ strokes });
+  pressControl('radio', 'Eraser');
+  await emitTouches('Down', [60, 60]);
+
+  pressControl('button', 'Done');
+  pressControl('button', 'Draw');
+  pressControl('radio', 'Eraser');
+  await drawStroke([200, 200]);
+
+  expect(await readSavedStrokes()).toEqual(strokes);
+});
+
 test('scrolls with two fingers', async () => {
   const { readSavedStrokes } = await openCanvas({ strokes: [createDot(60, 680)] });
 

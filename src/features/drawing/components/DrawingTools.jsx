@@ -34,8 +34,9 @@ export function DrawingTools({ editor }) {
   const widthText = t('widthValue', { width: pen.width });
   const widthSlider = (
     <Slider
-      aria-label={t('width')}
-      aria-valuetext={widthText}
+      // Slider passes its props straight to a native view, which does not read aria-* names.
+      accessibilityLabel={t('width')}
+      accessibilityValue={{ text: widthText }}
       minimumValue={MIN_PEN_WIDTH}
       maximumValue={MAX_PEN_WIDTH}
       step={1}

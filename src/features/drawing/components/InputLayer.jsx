@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle } from 'react-native-svg';
@@ -51,6 +51,9 @@ export function InputLayer({ store, viewport, onScroll }) {
       }),
     [store, previewStore],
   );
+
+  // Drawing mode can end while a finger is down.
+  useEffect(() => handlers.cancelTouches, [handlers]);
 
   // Touch callbacks also report a tap, which never activates the pan. Activating on the first
   // movement keeps ancestors from taking the touch.
