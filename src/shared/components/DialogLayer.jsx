@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { Keyboard, Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 
 import { Button } from './Button';
 import { Typography } from './Typography';
 import { useBackButton } from '../hooks/useBackButton';
+import { dismissKeyboard } from '../lib/keyboard';
 import { closeDialog, useDialogStore } from '../stores/dialogStore';
 
 function dismissDialog() {
@@ -13,7 +14,7 @@ function dismissDialog() {
 function Dialog({ title, message, actions }) {
   useBackButton(true, dismissDialog);
   useEffect(() => {
-    Keyboard.dismiss();
+    dismissKeyboard();
   }, []);
 
   return (

@@ -2,11 +2,12 @@ import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@g
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Typography } from './Typography';
 import { useBackButton } from '../hooks/useBackButton';
+import { dismissKeyboard } from '../lib/keyboard';
 import { ThemeScope, useTheme } from '../styles/theme';
 import { radius, spacing } from '../styles/tokens';
 
@@ -44,7 +45,7 @@ export function Sheet({ isOpen, onClose, caption, title, canDragContent = true, 
     // Calling dismiss() on a modal that is not presented blocks its next present().
     if (isOpen === isPresentedRef.current) return;
     isPresentedRef.current = isOpen;
-    Keyboard.dismiss();
+    dismissKeyboard();
     if (isOpen) modalRef.current.present();
     else modalRef.current.dismiss();
   }, [isOpen]);

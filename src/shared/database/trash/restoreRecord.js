@@ -39,7 +39,8 @@ export async function restorePhoto(transaction, photo) {
     return;
   }
   const note = await getRecord(transaction, 'note', photo.ownerId);
-  const id = note && !note.deletedAt ? note.id : transaction.createId();
+  // A note that became empty has no record, but its editor may still be open under that id.
+  const id = note?.deletedAt ? transaction.createId() : photo.ownerId;
   await attachPhoto(transaction, { type: 'note', id }, photo);
 }
 
