@@ -1,1 +1,4 @@
-export const accountRoutes = [];
+export const accountRoutes = [
+  { name: 'Premium', getComponent: () => require('./screens/PremiumScreen').PremiumScreen },
+  { name: 'SignIn', getComponent: () => require('./screens/SignInScreen').SignInScreen },
+];

@@ -1,1 +1,7 @@
-export const backupRoutes = [];
+export const backupRoutes = [
+  {
+    name: 'AccountBackup',
+    getComponent: () => require('./screens/AccountBackupScreen').AccountBackupScreen,
+  },
+  { name: 'Restore', getComponent: () => require('./screens/RestoreScreen').RestoreScreen },
+];

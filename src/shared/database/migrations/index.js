@@ -1,8 +1,9 @@
 import { initialSchema } from './001_initial';
+import { backupTransferSchema } from './002_backupTransfers';
 import { UserFacingError } from '../../lib/errors';
 
 // The SQL at index i takes the database from user_version i to i + 1. A released one never changes.
-const MIGRATIONS = [initialSchema];
+const MIGRATIONS = [initialSchema, backupTransferSchema];
 
 export async function migrateDatabase(database, migrations = MIGRATIONS) {
   const { user_version: storedVersion } = await database.getFirst('PRAGMA user_version');

@@ -1,0 +1,87 @@
+import { clearUploadedPhotoFiles, raiseRevisionCounter, rebuildOutbox } from '../outbox';
+import { findOwnerRecord, getDrawingId } from '../owners';
+import { deleteRecord, saveRecord } from '../records';
+import { RECORD_TYPES } from '../recordTypes';
+import { replaceSettings } from '../settingsRecord';
+import { repairLibrary } from './repair';
+import {
+  buildIsStagedCondition,
+  buildStagedIdsSql,
+  buildTrashedIdsSql,
+  clearStagedRecords,
+  DELETED_IDS_SQL,
+  forEachId,
+  forEachIdPage,
+  getStagedItem,
+  summarizeStagedRecords,
+} from './staging';
+import { trashRecord } from '../trash/trashRecord';
+
+async function removeLocalOnlyRecords(transaction) {
+  for (const type of ['folder', 'note', 'entry', 'photo']) {
+    await forEachId(transaction, buildTrashedIdsSql(type), (id) =>
+      trashRecord(transaction, type, id),
+    );
+  }
+  for (const [type, selectSql] of Object.entries(DELETED_IDS_SQL)) {
+    await forEachId(transaction, selectSql, (id) => deleteRecord(transaction, type, id));
+  }
+}
+
+/** Frees every date, since the backup can have an entry on another date than its local version. */
+function deleteSupersededEntries(transaction) {
+  return forEachId(
+    transaction,
+    `SELECT id FROM entries AS local WHERE ${buildIsStagedCondition()}`,
+    (id) => deleteRecord(transaction, 'entry', id),
+  );
+}
+
+/** Returns the id of the stored record that has the unique key of `record`: its date or owner. */
+async function findKeyHolderId(transaction, type, record) {
+  if (type === 'drawing') return getDrawingId(transaction, record.ownerId);
+  if (type !== 'entry' || record.deletedAt) return null;
+  return (await findOwnerRecord(transaction, { type, date: record.date }))?.id;
+}
+
+/** Of two records with one unique key, writes the later revision. repairLibrary takes the other. */
+async function writeStagedRecord(transaction, id) {
+  const { type, revision, record } = await getStagedItem(transaction, id);
+  if (type === 'settings') {
+    await replaceSettings(transaction, record.preferences);
+    return;
+  }
+  const holderId = await findKeyHolderId(transaction, type, record);
+  if (holderId && holderId !== id) {
+    const holder = await getStagedItem(transaction, holderId);
+    if (holder?.record && holder.revision > revision) return;
+    await deleteRecord(transaction, type, holderId);
+  }
+  await saveRecord(transaction, type, record);
+}
+
+/**
+ * Makes the live data equal the staged backup, and leaves in the outbox only what the backup
+ * lacks. `onProgress` receives `{completedCount, totalCount}`.
+ */
+export async function swapInStagedRecords(transaction, onProgress) {
+  const { maxRevision, recordCount } = await summarizeStagedRecords(transaction);
+  await raiseRevisionCounter(transaction, maxRevision);
+  await removeLocalOnlyRecords(transaction);
+  await deleteSupersededEntries(transaction);
+
+  let completedCount = 0;
+  for (const type of Object.keys(RECORD_TYPES)) {
+    await forEachIdPage(transaction, buildStagedIdsSql(type), async (ids) => {
+      for (const id of ids) await writeStagedRecord(transaction, id);
+      completedCount += ids.length;
+      onProgress({ completedCount, totalCount: recordCount });
+    });
+  }
+
+  await clearUploadedPhotoFiles(transaction);
+  await transaction.runStatement(`INSERT INTO uploadedPhotoFiles ${buildStagedIdsSql('photo')}`);
+  await rebuildOutbox(transaction, `NOT ${buildIsStagedCondition()}`);
+  await repairLibrary(transaction);
+  await clearStagedRecords(transaction);
+}
