@@ -75,10 +75,10 @@ function readLicenseText(library) {
   return readLicenseFiles(library.directory) || buildStandardText(library);
 }
 
-/** Joins hard-wrapped lines and drops ruler lines, so that the text wraps at a phone's width. */
+/** Drops Markdown heading marks and joins hard-wrapped lines, which a phone wraps again. */
 function splitParagraphs(text) {
   return text
-    .replace(/^[ \t]*[-=]{4,}\s*$/gm, '')
+    .replace(/^[ \t]*[-=]{4,}\s*$|^#+ /gm, '')
     .split(/\n\s*\n|\n(?=\s*Copyright (?:\(c\)|©|\d))/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .filter(Boolean);

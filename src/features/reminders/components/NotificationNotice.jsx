@@ -20,7 +20,7 @@ export function NotificationNotice() {
       <Notice
         icon={BellOff}
         message={t('notice.notificationsOff')}
-        actionLabel={t(canPrompt ? 'notice.allow' : 'openSettings')}
+        actionLabel={t('notice.turnOn')}
         onAction={canPrompt ? requestPermission : () => openAppSettings().catch(showErrorToast)}
       />
     );
@@ -31,7 +31,7 @@ export function NotificationNotice() {
       icon={AlarmClock}
       tone="neutral"
       message={t('notice.exactAlarmsOff')}
-      actionLabel={t('openSettings')}
+      actionLabel={t('notice.allow')}
       onAction={() => notifier.openExactAlarmSettings().catch(showErrorToast)}
     />
   );

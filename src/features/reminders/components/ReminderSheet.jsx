@@ -13,6 +13,7 @@ import { Skeleton } from '../../../shared/components/Skeleton';
 import { MAX_REMINDERS_PER_DATE } from '../../../shared/database/reminders';
 import { useDateFormat } from '../../../shared/hooks/useDateFormat';
 import { useToday } from '../../../shared/hooks/useToday';
+import { usePermissionRequest } from '../queries/notificationAccessQueries';
 import { useReminders } from '../queries/reminderQueries';
 
 function SheetContent({ date, form }) {
@@ -44,16 +45,15 @@ function SheetContent({ date, form }) {
   return (
     <View className="gap-4">
       {reminders.some(({ state }) => state !== 'fired') && <NotificationNotice />}
-      {reminders.length > 0 && <ReminderList reminders={reminders} />}
-      {canAdd ? (
-        form
-      ) : (
+      {!canAdd && (
         <Notice
           icon={Info}
           tone="neutral"
           message={t(refusalKey, { limit: MAX_REMINDERS_PER_DATE })}
         />
       )}
+      {reminders.length > 0 && <ReminderList reminders={reminders} />}
+      {canAdd && form}
     </View>
   );
 }
@@ -61,14 +61,16 @@ function SheetContent({ date, form }) {
 export function ReminderSheet({ date, isOpen, onClose }) {
   const { t } = useTranslation('reminders');
   const { formatDate } = useDateFormat();
+  const requestPermission = usePermissionRequest();
   // The form unmounts when the sheet closes, so the typed title is kept here.
   const [title, setTitle] = useState('');
   const [createdCount, setCreatedCount] = useState(0);
 
-  function resetForm() {
+  function handleCreated() {
     Keyboard.dismiss();
     setTitle('');
     setCreatedCount((count) => count + 1);
+    requestPermission();
   }
 
   return (
@@ -87,7 +89,7 @@ export function ReminderSheet({ date, isOpen, onClose }) {
             date={date}
             title={title}
             onChangeTitle={setTitle}
-            onCreated={resetForm}
+            onCreated={handleCreated}
           />
         }
       />

@@ -122,7 +122,7 @@ test('saves a reminder as notifications off, with a link to the settings, when p
   await openSheet();
 
   await submitReminder();
-  await pressButton('Open settings');
+  await pressButton('Turn on');
 
   expect(screen.getByText('Notifications off')).toBeOnTheScreen();
   expect(services.openAppSettings).toHaveBeenCalledTimes(1);
@@ -148,7 +148,7 @@ test('links to the system setting when exact alarms are denied', async () => {
   await addTestReminder(services.database);
   await openSheet();
 
-  await pressButton('Open settings');
+  await pressButton('Allow');
 
   expect(services.notifier.openExactAlarmSettings).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { usePermissionRequest } from './notificationAccessQueries';
 import {
   createReminder,
   deleteReminder,
@@ -38,12 +37,10 @@ export function useHasActiveReminders() {
 /** The caller shows the mutation's `error`. */
 export function useCreateReminder(onCreated) {
   const { t, i18n } = useTranslation('reminders');
-  const requestPermission = usePermissionRequest();
   return useLocalMutation(createReminder, {
     onError: undefined,
     onSuccess(reminder) {
       showToast(t('added', { time: formatReminderTime(reminder, i18n.language) }));
-      requestPermission();
       onCreated();
     },
   });

@@ -17,16 +17,10 @@ const StyleOption = memo(function StyleOption({ calendarStyle, isSelected }) {
   const { t } = useTranslation('settings');
   const name = t(`calendarStyles.${calendarStyle}.name`);
   const description = t(`calendarStyles.${calendarStyle}.description`);
+  // The control lies over the card, so that it does not contain the preview's date buttons.
   return (
-    <Pressable
-      role="radio"
-      aria-label={name}
-      aria-checked={isSelected}
-      accessibilityHint={description}
-      onPress={() => changeSetting('calendarStyle', calendarStyle)}
-      className={`rounded-card border-2 bg-surface px-1.5 pb-3 active:opacity-70 ${isSelected ? 'border-accent' : 'border-surface'}`}
-    >
-      <View className="flex-row items-center gap-2 px-2 py-3">
+    <View className="rounded-card bg-surface px-2 pb-3.5">
+      <View aria-hidden className="flex-row items-center gap-2 px-2 py-3">
         <View className="flex-1">
           <Typography variant="label" isStrong>
             {name}
@@ -38,7 +32,15 @@ const StyleOption = memo(function StyleOption({ calendarStyle, isSelected }) {
         <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'accent' : 'border'} />
       </View>
       <CalendarStylePreview calendarStyle={calendarStyle} />
-    </Pressable>
+      <Pressable
+        role="radio"
+        aria-label={name}
+        aria-checked={isSelected}
+        accessibilityHint={description}
+        onPress={() => changeSetting('calendarStyle', calendarStyle)}
+        className={`absolute inset-0 rounded-card border-2 active:bg-border active:opacity-40 ${isSelected ? 'border-accent' : 'border-surface'}`}
+      />
+    </View>
   );
 });
 
