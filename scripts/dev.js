@@ -19,7 +19,7 @@ const SERVICES = [
     name: 'api',
     cwd: SERVER_DIRECTORY,
     // Listens on every interface, so that a phone on the LAN reaches it.
-    command: `.venv/bin/gunicorn --bind=0.0.0.0:${PORTS.api} --reload --graceful-timeout=1 --log-level=warning "dev.app:create_app()"`,
+    command: `.venv/bin/flask --app=dev.app run --host=0.0.0.0 --port=${PORTS.api} --reload --no-debugger`,
   },
   {
     name: 'worker',
