@@ -38,3 +38,8 @@ export function setAppState(nextState) {
 document.addEventListener('visibilitychange', () =>
   setAppState(document.hidden ? 'background' : 'active'),
 );
+
+// Focusing a field in a sheet that is still sliding in would scroll the sheet's clipped container.
+HTMLInputElement.prototype.focus = function focus() {
+  HTMLElement.prototype.focus.call(this, { preventScroll: true });
+};

@@ -15,6 +15,8 @@ test('trash', async ({ app, page, t, launchApp, captureScreen }) => {
   await captureScreen('trash-empty');
 
   const { records } = await app.dumpLibrary();
+  // Their notifications would cover the header as the clock advances.
+  for (const { id } of records.reminder) await app.callRepository('deleteRecord', 'reminder', id);
   const deletions = [
     ['note', records.note.find((note) => note.title.startsWith('京都') && !note.folderId).id, 11],
     ['folder', records.note.find((note) => note.folderId).folderId, 9],

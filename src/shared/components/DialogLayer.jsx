@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { Button } from './Button';
+import { CenteredMessage } from './CenteredMessage';
 import { Typography } from './Typography';
 import { useBackButton } from '../hooks/useBackButton';
 import { dismissKeyboard } from '../lib/keyboard';
@@ -35,11 +36,7 @@ function Dialog({ title, message, actions }) {
           <Typography role="heading" variant="heading" className="text-center">
             {title}
           </Typography>
-          {message ? (
-            <Typography variant="label" color="textMuted" className="text-center">
-              {message}
-            </Typography>
-          ) : null}
+          {message ? <CenteredMessage message={message} /> : null}
           <View className="mt-3 gap-2">
             {actions.map(({ label, value, variant }) => (
               <Button

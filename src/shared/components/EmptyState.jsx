@@ -1,6 +1,7 @@
 import { ScrollView } from 'react-native';
 
 import { Button } from './Button';
+import { CenteredMessage } from './CenteredMessage';
 import { Mascot } from './Mascot';
 import { Typography } from './Typography';
 
@@ -14,9 +15,7 @@ export function EmptyState({ pose, title, message, actionLabel, onAction }) {
       <Typography role="heading" variant="title" className="mt-4 text-center">
         {title}
       </Typography>
-      <Typography variant="label" color="textMuted" className="mt-2 max-w-[280px] text-center">
-        {message}
-      </Typography>
+      {message ? <CenteredMessage message={message} className="mt-2 w-full max-w-[300px]" /> : null}
       {onAction && <Button label={actionLabel} onPress={onAction} className="mt-6 min-w-[180px]" />}
     </ScrollView>
   );
