@@ -48,7 +48,7 @@ test('calendar', async ({ app, page, launchApp, captureScreen, t }) => {
   await captureScreen('calendar-preview');
   await movePointerTo(app, getNovemberCell(app, 3));
   await captureScreen('calendar-preview-first-row');
-  await page.mouse.move(1, 1);
+  await page.mouse.move(1, 1, { steps: 4 });
   await page.mouse.up();
 
   await app.pressButton(new RegExp(t('calendar:chooseMonth'), 'i'));
@@ -80,4 +80,23 @@ test('calendar states', async ({ app, page, launchApp, captureScreen }) => {
   await app.setDatabaseFault('failReads');
   for (let count = 0; count < 2; count += 1) await swipeMonth(app, -1);
   await captureScreen('calendar-error');
+});
+
+test('on this day', async ({ app, launchApp, captureScreen, t }) => {
+  await launchApp();
+  await loadLibrary(app, { dayCount: 4, lastDate: '2025-11-17', entryProbability: 1 });
+  await app.callRepository('saveEntryText', '2024-11-17', '退院の日。小さな手で指を握ってくれた。');
+  await app.pressButton(new RegExp(`^${t('calendar:card.yearsAgo', { count: 1 })}`));
+  await captureScreen('on-this-day');
+  await app.pressButton(t('calendar:onThisDay.nextDay'));
+  await captureScreen('on-this-day-empty');
+
+  for (const [fault, state] of [
+    ['blockReads', 'loading'],
+    ['failReads', 'error'],
+  ]) {
+    await app.setDatabaseFault(fault);
+    await app.pressButton(t('calendar:onThisDay.nextDay'));
+    await captureScreen(`on-this-day-${state}`);
+  }
 });

@@ -7,7 +7,7 @@ function getDateCell(app, fullDate) {
 
 async function movePointerTo(app, locator) {
   const { x, y, width, height } = await locator.boundingBox();
-  await app.page.mouse.move(x + width / 2, y + height / 2, { steps: 4 });
+  await app.page.mouse.move(x + width / 2, y + height / 2, { steps: 10 });
 }
 
 /** Presses a cell until its preview card appears, and leaves the pointer down. */

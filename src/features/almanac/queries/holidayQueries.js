@@ -14,7 +14,7 @@ export const holidayKeys = {
   year: ({ country, year, language }) => ['holidays', country, year, language],
 };
 
-function indexHolidays(items) {
+export function indexHolidays(items) {
   return {
     holidayNames: Object.fromEntries((items ?? []).map(({ date, name }) => [date, name])),
     isUnavailable: items === null,

@@ -4,6 +4,8 @@ import { PhotoThumbnail } from '../../../shared/components/PhotoThumbnail';
 import { allocateLabelLines } from '../lib/calendarDays';
 import { CELL_MARGIN } from '../lib/gridAppearance';
 
+const MAX_ONE_LINE_HOLIDAY_LENGTH = 5;
+
 function renderLabel(text, style, lineCount) {
   if (!text || lineCount === 0) return null;
   // The grid's styles already include the font scale, capped to what a cell can hold.
@@ -23,6 +25,9 @@ export function DayCell({ day, appearance, onSelectDate, Thumbnail = PhotoThumbn
     hasMarkers ? appearance.lineCountAboveMarkers : appearance.lineCount,
   );
   const rokuyoStyle = day.rokuyo === 'taian' ? styles.taian : styles.rokuyo;
+  const isHolidayLong = day.holidayName?.length > MAX_ONE_LINE_HOLIDAY_LENGTH;
+  const holidayStyle =
+    isHolidayLong && lineCounts.holiday > 1 ? styles.longHoliday : styles.holiday;
   return (
     <Pressable
       role="button"
@@ -36,7 +41,7 @@ export function DayCell({ day, appearance, onSelectDate, Thumbnail = PhotoThumbn
     >
       {renderLabel(day.dayOfMonth, day.isToday ? styles.todayNumber : styles[`${day.color}Number`])}
       {renderLabel(day.rokuyoLabel, rokuyoStyle, lineCounts.rokuyo)}
-      {renderLabel(day.holidayName, styles.holiday, lineCounts.holiday)}
+      {renderLabel(day.holidayName, holidayStyle, lineCounts.holiday)}
       {renderLabel(milestones[0]?.title, styles.milestone, lineCounts.milestone)}
       {appearance.showsFirstLine && renderLabel(entry?.firstLine, styles.firstLine, 1)}
       {appearance.showsPhoto && entry?.photoId ? (

@@ -37,11 +37,13 @@ function getMetrics(cellStyle, { width, rowHeight, fontScale, language }) {
       ? Math.min(NOTEBOOK_NUMBER_SIZE, base.numberSize)
       : Math.round(base.numberSize * scale),
     lineHeight: Math.round(base.lineHeight * scale),
+    isJapanese: language === 'ja',
     labelFontSize: Math.min(fontSize.cell * scale, labelWidth / LABEL_WIDTHS_IN_EM[language]),
   };
 }
 
-function createStyles(cellStyle, colors, { paddingTop, numberSize, lineHeight, labelFontSize }) {
+function createStyles(cellStyle, colors, metrics) {
+  const { paddingTop, numberSize, lineHeight, labelFontSize, isJapanese } = metrics;
   const cell = {
     flex: 1,
     margin: CELL_MARGIN,
@@ -64,6 +66,7 @@ function createStyles(cellStyle, colors, { paddingTop, numberSize, lineHeight, l
     textAlign: cellStyle.showsFirstLine ? 'left' : 'center',
     fontFamily: REGULAR_FONT,
     fontSize: labelFontSize,
+    letterSpacing: isJapanese ? 0 : -0.25,
   };
   return StyleSheet.create({
     row: { flex: 1, flexDirection: 'row' },
@@ -86,6 +89,15 @@ function createStyles(cellStyle, colors, { paddingTop, numberSize, lineHeight, l
     rokuyo: { ...label, color: colors.textMuted },
     taian: { ...label, color: colors.accent, fontFamily: STRONG_FONT },
     holiday: { ...label, color: colors.holiday },
+    // Four kanji a line break 勤労感謝の日 before の日.
+    longHoliday: {
+      ...label,
+      color: colors.holiday,
+      ...(isJapanese && {
+        alignSelf: number.alignSelf,
+        maxWidth: labelFontSize * LABEL_WIDTHS_IN_EM.ja,
+      }),
+    },
     milestone: { ...label, color: colors.success },
     firstLine: {
       ...label,
@@ -108,15 +120,24 @@ function createStyles(cellStyle, colors, { paddingTop, numberSize, lineHeight, l
 export function createGridAppearance({ calendarStyle, colors, ...layout }) {
   const cellStyle = CELL_STYLES[calendarStyle];
   const metrics = getMetrics(cellStyle, layout);
-  const labelHeight = layout.rowHeight - 2 * CELL_MARGIN - metrics.paddingTop - metrics.numberSize;
+  const { paddingTop, numberSize, lineHeight, markerHeight } = metrics;
+  const { width, rowHeight } = layout;
+  const labelHeight = rowHeight - 2 * CELL_MARGIN - paddingTop - numberSize;
+  const lineCountAboveMarkers = Math.floor((labelHeight - markerHeight) / lineHeight);
+  const markerCenterY = rowHeight - CELL_MARGIN - (markerHeight + paddingTop) / 2 - 1;
+  // A first line takes the markers' row. They go above it, or beside the number in a short cell.
+  const hasRowAboveFirstLine = lineCountAboveMarkers >= 3;
   return {
     ...cellStyle,
     styles: createStyles(cellStyle, colors, metrics),
-    columnWidth: layout.width / DAYS_PER_WEEK,
-    rowHeight: layout.rowHeight,
-    numberCenterY: CELL_MARGIN + metrics.paddingTop + metrics.numberSize / 2,
-    markerCenterY: layout.rowHeight - CELL_MARGIN - (metrics.markerHeight + metrics.paddingTop) / 2,
-    lineCount: Math.floor(labelHeight / metrics.lineHeight),
-    lineCountAboveMarkers: Math.floor((labelHeight - metrics.markerHeight) / metrics.lineHeight),
+    columnWidth: width / DAYS_PER_WEEK,
+    rowHeight,
+    markerCenterY,
+    firstLineMarkerOrigin: hasRowAboveFirstLine
+      ? { x: 3 * CELL_MARGIN, y: markerCenterY - lineHeight - paddingTop }
+      : { x: CELL_MARGIN + numberSize + 1, y: CELL_MARGIN + paddingTop + numberSize / 2 },
+    lineCount: Math.floor(labelHeight / lineHeight),
+    lineCountAboveMarkers:
+      lineCountAboveMarkers - (cellStyle.showsFirstLine && hasRowAboveFirstLine ? 1 : 0),
   };
 }

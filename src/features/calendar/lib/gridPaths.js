@@ -55,7 +55,7 @@ function positionRow(markers, left, y) {
 
 /** Returns `{marker, x, y}` for each shape of `day`, relative to its cell. */
 function positionMarkers(day, appearance) {
-  const { columnWidth, markerCenterY, numberCenterY } = appearance;
+  const { columnWidth, markerCenterY } = appearance;
   const markers = listMarkers(day, appearance);
   if (appearance.showsPhoto && day.entry?.photoId) {
     return markers.flatMap((marker, index) => {
@@ -65,10 +65,8 @@ function positionMarkers(day, appearance) {
     });
   }
   if (appearance.showsFirstLine && day.entry?.firstLine) {
-    // Two markers fit beside the day number. The third goes below them.
-    return [markers.slice(0, 2), markers.slice(2)].flatMap((row, index) =>
-      positionRow(row, columnWidth - MARKER_GAP - measureRow(row), numberCenterY + index * 14),
-    );
+    const { x, y } = appearance.firstLineMarkerOrigin;
+    return positionRow(markers, x, y);
   }
   return positionRow(markers, (columnWidth - measureRow(markers)) / 2, markerCenterY);
 }

@@ -1,0 +1,32 @@
+const { test } = require('./fixtures');
+
+const CHILD_PROFILES = [
+  { name: 'はな', birthDate: '2023-07-01' },
+  { name: 'Alexandria Sakurako Winterbott', birthDate: '2026-11-05' },
+];
+
+test('children', async ({ app, page, launchApp, captureScreen, t }) => {
+  await launchApp();
+  await app.openTab(t('tabs.Settings'));
+  await app.pressButton(new RegExp(`^${t('childProfiles:title')}`));
+  await captureScreen('children-empty');
+
+  await app.pressButton(t('childProfiles:add'));
+  await app.pressButton(t('childProfiles:save'));
+  await captureScreen('children-form-invalid');
+  await app.pressButton(new RegExp(`^${t('childProfiles:birthDate')}`));
+  await captureScreen('children-birth-date');
+  await app.pressButton(t('done'));
+  await app.getControl('textbox', t('childProfiles:name')).fill('そら');
+  await app.pressButton(t('childProfiles:save'));
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+
+  for (const profile of CHILD_PROFILES) {
+    await app.callRepository('saveRecord', 'childProfile', { id: crypto.randomUUID(), ...profile });
+  }
+  await captureScreen('children');
+  await app.pressButton(/^はな/);
+  await captureScreen('children-form');
+  await app.pressButton(t('childProfiles:remove'));
+  await captureScreen('children-remove');
+});
