@@ -23,6 +23,9 @@ const COLOR_CLASSES = {
   success: 'text-success',
 };
 
+// iOS shrinks text to its minimum size if rounding puts the frame below a fixed line height.
+const AUTO_LINE_HEIGHT_STYLE = { lineHeight: undefined };
+
 export function Typography({
   variant = 'body',
   color = 'text',
@@ -34,6 +37,7 @@ export function Typography({
   return (
     <Text
       className={`${fontClass} ${SIZE_CLASSES[variant]} ${COLOR_CLASSES[color]} ${className}`}
+      style={textProps.adjustsFontSizeToFit ? AUTO_LINE_HEIGHT_STYLE : undefined}
       {...textProps}
     />
   );
