@@ -1,51 +1,52 @@
-import { renderHook } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { getCalendars } from 'expo-localization';
 
-import { useTimeZoneReload } from './useTimeZoneReload';
-import { createTestDatabase } from '../../dev/testing/database';
-import { advanceTime, setAppState } from '../../dev/testing/renderApp';
-import { ServicesContext } from '../shared/hooks/useServices';
-import { runWithSystemInterface } from '../shared/lib/systemInterface';
+import { advanceTime, renderApp, setAppState } from '../../dev/testing/renderApp';
+import { createTestServices } from '../../dev/testing/testServices';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 
-let database;
+let services;
 
-function setTimeZone(timeZone) {
+async function resumeInTimeZone(timeZone) {
   getCalendars.mockReturnValue([{ timeZone }]);
+  await setAppState('active');
+  await advanceTime(1000);
 }
 
 beforeEach(async () => {
   reloadAppAsync.mockClear();
-  setTimeZone('Asia/Tokyo');
-  database = await createTestDatabase();
-  renderHook(useTimeZoneReload, {
-    wrapper: ({ children }) => <ServicesContext value={{ database }}>{children}</ServicesContext>,
-  });
+  getCalendars.mockReturnValue([{ timeZone: 'Asia/Tokyo' }]);
+  services = await createTestServices();
 });
 
 test('does not reload in the same time zone', async () => {
-  await setAppState('active');
+  await renderApp(services);
+
+  await resumeInTimeZone('Asia/Tokyo');
 
   expect(reloadAppAsync).not.toHaveBeenCalled();
 });
 
 test('reloads in another time zone once a running write has committed', async () => {
-  database.runTransaction(() => new Promise((resolve) => setTimeout(resolve, 100)));
-  setTimeZone('Pacific/Honolulu');
+  await renderApp(services);
+  services.database.runTransaction(() => new Promise((resolve) => setTimeout(resolve, 1100)));
 
-  await setAppState('active');
+  await resumeInTimeZone('Pacific/Honolulu');
   expect(reloadAppAsync).not.toHaveBeenCalled();
   await advanceTime(100);
 
   expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 });
 
-test('does not reload on the return from a picker', async () => {
-  setTimeZone('Pacific/Honolulu');
-
-  await runWithSystemInterface(() => setAppState('active'));
-
+test('defers the reload until the user returns to the home tabs', async () => {
+  const { navigation } = await renderApp(services, 'Search');
+  await resumeInTimeZone('Pacific/Honolulu');
   expect(reloadAppAsync).not.toHaveBeenCalled();
+
+  await act(async () => navigation.goBack());
+  await advanceTime(1000);
+
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 });
