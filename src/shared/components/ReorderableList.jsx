@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { SectionTitle } from './ListSection';
-import { ReorderableRow } from './ReorderableRow';
+import { HANDLE_WIDTH, ReorderableRow } from './ReorderableRow';
 import { spacing } from '../styles/tokens';
 
-// Longer than the platforms' scroll thresholds, so that a swipe outside a handle scrolls.
-const ACTIVATION_DISTANCE = 12;
+// The drag gesture covers only the column of handles, where it activates before scrolling can.
+const HANDLE_COLUMN = { right: -spacing.screenMargin, width: HANDLE_WIDTH };
+const ACTIVATION_DISTANCE = 4;
 const DROP_SPRING = { damping: 40, mass: 0.5, stiffness: 700, overshootClamping: true };
 const FILL_STYLE = { flex: 1 };
 
@@ -111,6 +112,7 @@ export function ReorderableList({
       keyExtractor={(row) => row.key}
       renderItem={renderRow}
       initialNumToRender={16}
+      dragHitSlop={HANDLE_COLUMN}
       activationDistance={ACTIVATION_DISTANCE}
       animationConfig={DROP_SPRING}
       containerStyle={FILL_STYLE}

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from './Icon';
 
+export const HANDLE_WIDTH = 52;
 const ACTION_OFFSETS = { moveUp: -1, moveDown: 1 };
 const DRAGGED_STYLE = { boxShadow: '0 4px 16px rgba(0, 0, 0, 0.18)' };
 
@@ -40,7 +41,8 @@ export function ReorderableRow({
         accessibilityActions={actionNames.map((name) => ({ name, label: t(`reorder.${name}`) }))}
         onAccessibilityAction={({ nativeEvent }) => onMove(ACTION_OFFSETS[nativeEvent.actionName])}
         onPressIn={onDragStart}
-        className="w-[52px] items-center justify-center active:opacity-60"
+        className="items-center justify-center active:opacity-60"
+        style={{ width: HANDLE_WIDTH }}
       >
         <Icon icon={Menu} color={isDragged ? 'accent' : 'textMuted'} size={20} />
       </Pressable>

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,10 +15,11 @@ function suggestColor(folders = []) {
   return colors.find((color) => !folders.some((folder) => folder.color === color)) ?? colors[0];
 }
 
-function FolderForm({ folder, onSaved }) {
+function FolderForm({ folder, draftName, onChangeName, onSaved }) {
   const { t } = useTranslation('notes');
   const { data: folders } = useFolders();
-  const nameRef = useRef(folder?.name ?? '');
+  const [initialName] = useState(folder?.name ?? draftName);
+  const [name, setName] = useState(initialName);
   const [color, setColor] = useState(() => suggestColor(folders));
   const [errorMessage, setErrorMessage] = useState(null);
   const mutation = useSaveFolder({
@@ -29,12 +30,12 @@ function FolderForm({ folder, onSaved }) {
   function submitForm() {
     // The form stays on screen while its sheet closes.
     if (mutation.isPending || mutation.isSuccess) return;
-    const name = nameRef.current;
     mutation.mutate(folder ? { id: folder.id, name } : { name, color });
   }
 
-  function handleChangeText(name) {
-    nameRef.current = name;
+  function handleChangeText(text) {
+    setName(text);
+    onChangeName(text);
     setErrorMessage(null);
   }
 
@@ -45,7 +46,7 @@ function FolderForm({ folder, onSaved }) {
         autoFocus
         label={t('folders.name')}
         placeholder={t('folders.namePlaceholder')}
-        defaultValue={folder?.name}
+        defaultValue={initialName}
         errorMessage={errorMessage}
         returnKeyType="done"
         onChangeText={handleChangeText}
@@ -60,8 +61,11 @@ function FolderForm({ folder, onSaved }) {
 /** Renames `folder`, or creates a folder if there is none. `onSaved` receives the record. */
 export function FolderFormSheet({ folder, isOpen, onClose, onSaved }) {
   const { t } = useTranslation('notes');
+  // A new folder's name survives an accidental dismissal of the sheet.
+  const [draftName, setDraftName] = useState('');
 
   function handleSaved(savedFolder) {
+    setDraftName('');
     onClose();
     onSaved?.(savedFolder);
   }
@@ -72,7 +76,12 @@ export function FolderFormSheet({ folder, isOpen, onClose, onSaved }) {
       onClose={onClose}
       title={t(folder ? 'folders.rename' : 'folders.newFolder')}
     >
-      <FolderForm folder={folder} onSaved={handleSaved} />
+      <FolderForm
+        folder={folder}
+        draftName={draftName}
+        onChangeName={setDraftName}
+        onSaved={handleSaved}
+      />
     </Sheet>
   );
 }

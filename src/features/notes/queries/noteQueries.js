@@ -70,6 +70,6 @@ export function useNoteLocation(noteId) {
   });
 }
 
-export function useMoveNote(noteId) {
-  return useLocalMutation((database, folderId) => moveNote(database, noteId, folderId));
+export function useMoveNote(noteId, options) {
+  return useLocalMutation((database, folderId) => moveNote(database, noteId, folderId), options);
 }
