@@ -8,6 +8,9 @@ import { ServicesContext } from '../../../shared/hooks/useServices';
 
 const PHOTO_ID = '11111111-2222-4333-8444-555555555555';
 
+// The library's render profiler warns when the clock stands still.
+beforeEach(() => jest.useRealTimers());
+
 function renderPreview(bodyHtml) {
   render(
     <ServicesContext value={{ fileStorage: createMemoryFileStorage() }}>

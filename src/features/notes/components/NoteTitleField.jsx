@@ -29,6 +29,7 @@ export function NoteTitleField({ initialTitle, autoFocus, onChange, onSubmit }) 
         scrollEnabled={false}
         returnKeyType="next"
         submitBehavior="blurAndSubmit"
+        blurOnSubmit
         maxFontSizeMultiplier={1.5}
         onChangeText={handleChangeText}
         onSubmitEditing={onSubmit}
