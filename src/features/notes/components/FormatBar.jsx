@@ -23,6 +23,7 @@ const FORMAT_ICONS = {
   orderedList: ListOrdered,
 };
 
+/** Below 360 points the row scrolls, and its wider buttons cut an icon in half to show that. */
 export function FormatBar({ bridge }) {
   const { t } = useTranslation('notes');
   const activeFormats = useStore(bridge.store, (state) => state.activeFormats);
@@ -32,7 +33,7 @@ export function FormatBar({ bridge }) {
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       className="border-b border-surfaceMuted"
-      contentContainerClassName="grow justify-around py-1"
+      contentContainerClassName="grow justify-around px-1 py-1"
     >
       {Object.entries(FORMAT_ICONS).map(([name, icon]) => {
         const isActive = Boolean(activeFormats[name]);
@@ -43,7 +44,7 @@ export function FormatBar({ bridge }) {
             aria-label={t(`formats.${name}`)}
             aria-checked={isActive}
             onPress={() => bridge.applyFormat(name)}
-            className={`h-minTouchTarget w-12 items-center justify-center rounded-thumbnail active:opacity-60 ${isActive ? 'bg-accentMuted' : 'bg-surface'}`}
+            className={`h-minTouchTarget w-12 items-center justify-center rounded-thumbnail active:opacity-60 min-[360px]:w-11 ${isActive ? 'bg-accentMuted' : 'bg-surface'}`}
           >
             <Icon icon={icon} color={isActive ? 'accent' : 'text'} size={20} />
           </Pressable>

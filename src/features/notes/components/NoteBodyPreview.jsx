@@ -17,7 +17,8 @@ const LINE_HEIGHT = 28;
 const REGULAR_FONT = 'PretendardJP-Regular';
 const STRONG_STYLE = { fontFamily: 'PretendardJP-SemiBold', fontWeight: 'normal' };
 const FONT_FAMILIES = [REGULAR_FONT, STRONG_STYLE.fontFamily];
-const LIST_STYLE = { marginVertical: 0, paddingLeft: 24 };
+const LIST_STYLE = { marginVertical: 0, paddingLeft: 30 };
+const RENDERER_PROPS = { ul: { markerBoxStyle: { paddingRight: 8 } } };
 const TAG_STYLES = {
   p: { marginVertical: 0, minHeight: LINE_HEIGHT },
   h2: { ...STRONG_STYLE, fontSize: fontSize.title, marginTop: 12, marginBottom: 4 },
@@ -106,6 +107,7 @@ export function NoteBodyPreview({ bodyHtml, contentWidth }) {
       tagsStyles={TAG_STYLES}
       systemFonts={FONT_FAMILIES}
       renderers={RENDERERS}
+      renderersProps={RENDERER_PROPS}
     />
   );
 }

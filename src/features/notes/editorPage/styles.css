@@ -32,7 +32,7 @@ ol {
 
 /* The bottom padding holds a new line until the app has resized the WebView. */
 .tiptap {
-  padding: 4px 20px 1.75rem;
+  padding: 8px 20px 1.75rem;
   outline: none;
   caret-color: var(--accent);
   overflow-wrap: anywhere;
@@ -117,7 +117,7 @@ input[type='checkbox']:checked::after {
   content: '';
   grid-area: 1 / 1;
   box-sizing: border-box;
-  border: 0.1rem solid var(--accent);
+  border: 0.125rem solid var(--accent);
 }
 
 input[type='checkbox']::before {
