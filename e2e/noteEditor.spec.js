@@ -189,6 +189,20 @@ test('a tap in a long note leaves the tapped line in view', async ({ app, page }
   await expect(app.getControl('textbox', 'Title')).toBeInViewport({ ratio: 1 });
 });
 
+test('the return key moves from the title to the end of the body, and scrolls there', async ({
+  app,
+  page,
+}) => {
+  const note = await launchInNote(app, `${LONG_BODY}<p>End</p>`);
+
+  await app.getControl('textbox', 'Title').press('Enter');
+  await expect(getBody(app)).toBeFocused();
+  await page.keyboard.type('!');
+
+  await expectStoredBody(app, note, `${LONG_BODY}<p>End!</p>`);
+  await expect(getBody(app).getByText('End!')).toBeInViewport({ ratio: 1 });
+});
+
 test('handwriting below a long body is still there after a restart', async ({ app }) => {
   const note = await launchInNote(app, LONG_BODY);
 
