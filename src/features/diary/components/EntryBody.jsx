@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, TextInput, View } from 'react-native';
+import { Platform, Pressable, TextInput, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { EntryHeading } from './EntryHeading';
@@ -11,6 +11,7 @@ import { DrawingCanvas } from '../../drawing/components/DrawingCanvas';
 import { PhotoStrip } from '../../photos/components/PhotoStrip';
 
 const CARET_MARGIN = 32;
+const CONTENT_STYLE = { flexGrow: 1 };
 const CANVAS_PADDING = { paddingTop: 4, paddingBottom: 12 };
 const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'interactive', default: 'none' });
 
@@ -26,6 +27,7 @@ export function EntryBody({
   const { t } = useTranslation('diary');
   const inputThemeProps = useTextInputTheme();
   const scrollViewRef = useRef(null);
+  const textInputRef = useRef(null);
   const [viewportHeight, setViewportHeight] = useState(null);
   const { isDrawing } = drawingEditor;
   const canvasHeight =
@@ -46,11 +48,13 @@ export function EntryBody({
       scrollEnabled={!isDrawing}
       scrollsToTop={!isDrawing}
       onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+      contentContainerStyle={CONTENT_STYLE}
       onContentSizeChange={scrollToCanvas}
     >
       <View aria-hidden={isDrawing} collapsable={false} className="pb-3">
         <EntryHeading date={date} onReminderPress={onReminderPress} />
         <TextInput
+          ref={textInputRef}
           aria-label={t('text')}
           multiline
           scrollEnabled={false}
@@ -67,6 +71,13 @@ export function EntryBody({
       <View className="px-screenMargin" style={CANVAS_PADDING}>
         <DrawingCanvas editor={drawingEditor} viewportHeight={canvasHeight} />
       </View>
+      {/* A tap on the blank area below the content starts writing. */}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => textInputRef.current.focus()}
+        className="grow"
+      />
     </KeyboardAwareScrollView>
   );
 }

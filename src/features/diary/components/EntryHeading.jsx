@@ -33,7 +33,7 @@ export function EntryHeading({ date, onReminderPress }) {
           {formatDate(date, 'weekday')}
         </Typography>
       </View>
-      <View className="min-h-[52px] flex-row flex-wrap content-center items-center gap-1.5 py-1">
+      <View className="min-h-14 flex-row flex-wrap content-center items-center gap-x-1.5 gap-y-1 py-1.5">
         {rokuyo && (
           <Chip
             label={t(`almanac:rokuyo.${rokuyo}`)}

@@ -1,6 +1,7 @@
 import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { QueryContent } from '../../../shared/components/QueryContent';
 import { Screen } from '../../../shared/components/Screen';
+import { Skeleton } from '../../../shared/components/Skeleton';
 import { useAutosave } from '../../../shared/hooks/useAutosave';
 import { EntryEditor } from '../components/EntryEditor';
 import { useEntrySession } from '../queries/entryQueries';
@@ -13,7 +14,10 @@ export function DayEntryScreen({ route }) {
   return (
     <Screen background="surface" hasBottomInset={false}>
       {!sessionQuery.data && <NavigationHeader />}
-      <QueryContent query={sessionQuery}>
+      <QueryContent
+        query={sessionQuery}
+        skeleton={<Skeleton rowCount={6} rowClassName="h-5 rounded-full" />}
+      >
         {(session) => (
           <EntryEditor key={session.id} date={date} session={session} autosave={autosave} />
         )}

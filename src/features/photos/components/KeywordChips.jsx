@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { KeywordSheet } from './KeywordSheet';
 import { Chip } from '../../../shared/components/Chip';
@@ -10,8 +10,11 @@ import { Typography } from '../../../shared/components/Typography';
 import { showToast } from '../../../shared/stores/toastStore';
 import { useAddKeywords, useRemoveKeyword } from '../queries/photoQueries';
 
+const MAX_HEIGHT_FRACTION = 0.21;
+
 export function KeywordChips({ photo }) {
   const { t } = useTranslation('photos');
+  const { height: windowHeight } = useWindowDimensions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const addition = useAddKeywords();
   const removal = useRemoveKeyword({
@@ -29,7 +32,7 @@ export function KeywordChips({ photo }) {
       </Typography>
       <ScrollView
         alwaysBounceVertical={false}
-        className="max-h-[112px]"
+        style={{ maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}
         contentContainerClassName="flex-row flex-wrap gap-x-2"
       >
         {photo.keywords.map((keyword) => (

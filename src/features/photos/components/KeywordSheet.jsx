@@ -12,7 +12,7 @@ import { getErrorMessage } from '../../../shared/i18n';
 import { hasKeyword, splitKeywords } from '../lib/keywords';
 import { useAddKeywords, useRecentKeywords } from '../queries/photoQueries';
 
-const MAX_SUGGESTION_COUNT = 5;
+const MAX_SUGGESTION_COUNT = 4;
 
 function KeywordForm({ photo, text, onChangeText, onAdded }) {
   const { t } = useTranslation('photos');

@@ -12,7 +12,6 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { QueryContent } from '../../../shared/components/QueryContent';
 import { Skeleton } from '../../../shared/components/Skeleton';
-import { Typography } from '../../../shared/components/Typography';
 import { useDateFormat } from '../../../shared/hooks/useDateFormat';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useTrashWithUndo } from '../../../shared/hooks/useTrashWithUndo';
@@ -61,11 +60,6 @@ export function PhotoDetail({ photoIds, initialPhotoId }) {
   return (
     <>
       <NavigationHeader title={title}>
-        {photoIds.length > 1 && (
-          <Typography aria-hidden variant="caption" color="textMuted" className="px-1">
-            {t('detail.position', { position: index + 1, total: photoIds.length })}
-          </Typography>
-        )}
         <IconButton icon={Share} label={t('detail.share')} onPress={sharePhoto} />
         <IconButton icon={Trash} label={t('detail.delete')} onPress={deletePhoto} />
       </NavigationHeader>

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, useWindowDimensions } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions } from 'react-native';
 
 import { PhotoLoadNotice } from './PhotoLoadNotice';
 import { Icon } from '../../../shared/components/Icon';
 import { MenuSheet } from '../../../shared/components/MenuSheet';
 import { PhotoThumbnail } from '../../../shared/components/PhotoThumbnail';
 import { Typography } from '../../../shared/components/Typography';
+import { dismissKeyboard } from '../../../shared/lib/keyboard';
 import { MAX_ENTRY_PHOTO_COUNT } from '../../../shared/lib/limits';
 import { useEntryPhotos } from '../queries/photoQueries';
 
@@ -20,7 +21,7 @@ const PhotoTile = memo(function PhotoTile({ photoId, label, size }) {
   const navigation = useNavigation();
 
   function openPhoto() {
-    Keyboard.dismiss();
+    dismissKeyboard();
     navigation.navigate('PhotoDetail', { photoId });
   }
 

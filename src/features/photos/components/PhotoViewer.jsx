@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { Chip } from '../../../shared/components/Chip';
 import { Icon } from '../../../shared/components/Icon';
 import { Typography } from '../../../shared/components/Typography';
 import { useServices } from '../../../shared/hooks/useServices';
@@ -90,6 +91,7 @@ export function PhotoViewer({ label, ...pagerProps }) {
   const { photoIds, index, onIndexChange } = pagerProps;
   const { t } = useTranslation('photos');
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
+  const positionValues = { position: index + 1, total: photoIds.length };
 
   function handleAccessibilityAction({ nativeEvent }) {
     const targetIndex = index + ACCESSIBILITY_STEPS[nativeEvent.actionName];
@@ -101,7 +103,7 @@ export function PhotoViewer({ label, ...pagerProps }) {
       accessible
       accessibilityRole="adjustable"
       aria-label={label}
-      aria-valuetext={t('strip.photo', { position: index + 1, total: photoIds.length })}
+      aria-valuetext={t('strip.photo', positionValues)}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
       onLayout={({ nativeEvent: { layout } }) =>
@@ -110,6 +112,11 @@ export function PhotoViewer({ label, ...pagerProps }) {
       className="flex-1 overflow-hidden"
     >
       {viewport.width > 0 && <PhotoPager viewport={viewport} {...pagerProps} />}
+      {photoIds.length > 1 && (
+        <View pointerEvents="none" className="absolute right-gutter top-2">
+          <Chip label={t('detail.position', positionValues)} color="textMuted" />
+        </View>
+      )}
     </View>
   );
 }
