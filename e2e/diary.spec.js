@@ -112,7 +112,17 @@ test('a holiday’s entry shows its name and rokuyō', async ({ app }) => {
   await expect(app.getText('Tomobiki')).toBeVisible();
 });
 
-test('the text grows with its content, and the screen scrolls', async ({ app }) => {
+test('a tap on the blank part of the page starts writing', async ({ app }) => {
+  await app.launch({ time: LAUNCH_TIME });
+  await getDateCell(app, 'Mon, November 16, 2026').click();
+  await expect(getTextInput(app)).not.toBeFocused();
+
+  await app.page.mouse.click(195, 700);
+
+  await expect(getTextInput(app)).toBeFocused();
+});
+
+test('the text grows with its content, and the toolbar stays in view', async ({ app }) => {
   await launchAndOpenToday(app);
 
   await getTextInput(app).fill(LONG_TEXT);

@@ -63,7 +63,7 @@ export function useSequencePhotoIds(sequence) {
   });
 }
 
-/** While `photoId` loads, the data is the previous photo and `isPlaceholderData` is true. */
+/** While `photoId` loads, the data is the previous photo. */
 export function usePhoto(photoId) {
   return useLocalQuery({
     ...PHOTO_QUERY_OPTIONS,
