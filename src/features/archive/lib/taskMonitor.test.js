@@ -9,15 +9,18 @@ test('waits for no timer within a time slice', async () => {
   expect(jest.getTimerCount()).toBe(0);
 });
 
-test('reports the completed entries and notes when a time slice ends', async () => {
+test('reports the completed entries and notes once per interval', async () => {
   const onProgress = jest.fn();
   const monitor = createTaskMonitor({ onProgress, totalCount: 5 });
-  for (const type of ['entry', 'folder', 'note']) await monitor.completeGroup({ type });
-  jest.advanceTimersByTime(50);
+  for (const type of ['entry', 'folder']) await monitor.completeGroup({ type });
+  jest.advanceTimersByTime(300);
 
-  await Promise.all([monitor.yieldIfDue(), jest.runAllTimersAsync()]);
+  await Promise.all([monitor.completeGroup({ type: 'note' }), jest.runAllTimersAsync()]);
 
-  expect(onProgress).toHaveBeenLastCalledWith({ completedCount: 2, totalCount: 5 });
+  expect(onProgress.mock.calls).toEqual([
+    [{ completedCount: 0, totalCount: 5 }],
+    [{ completedCount: 2, totalCount: 5 }],
+  ]);
 });
 
 test('lets a queued event abort the task when a time slice ends', async () => {
