@@ -32,7 +32,7 @@ export function ExportResult({ counts, parts, onShare }) {
     <StepLayout actions={<NextStepButton parts={parts} onShare={onShare} />}>
       <StatusCard
         icon={CircleCheck}
-        iconColor="success"
+        color="success"
         title={t('export.ready')}
         description={t('export.readyHint')}
         counts={counts}

@@ -3,13 +3,14 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconRow } from './IconRow';
 import { StepLayout } from './StepLayout';
 import { Button } from '../../../shared/components/Button';
+import { CenteredMessage } from '../../../shared/components/CenteredMessage';
 import { ListSection } from '../../../shared/components/ListSection';
 import { Mascot } from '../../../shared/components/Mascot';
 import { Typography } from '../../../shared/components/Typography';
 import { getErrorMessage } from '../../../shared/i18n';
+import { IconSummary } from '../../account/components/IconSummary';
 
 const FORMAT_ICONS = { koyomi: CalendarDays, dayOne: BookOpen };
 
@@ -26,19 +27,21 @@ export function ImportIntroduction({ pickTask, error }) {
         <Typography role="heading" variant="title" className="text-center">
           {t(error ? 'import.unreadable' : 'import.headline')}
         </Typography>
-        <Typography variant="label" color={error ? 'text' : 'textMuted'} className="text-center">
-          {error ? getErrorMessage(error, t('import.readFailed')) : t('import.introduction')}
-        </Typography>
+        <CenteredMessage
+          message={
+            error ? getErrorMessage(error, t('import.readFailed')) : t('import.introduction')
+          }
+        />
       </View>
       <ListSection title={t('import.formatsTitle')}>
         {Object.entries(FORMAT_ICONS).map(([format, icon]) => (
-          <IconRow
-            key={format}
-            icon={icon}
-            title={t(`import.formats.${format}.name`)}
-            description={t(`import.formats.${format}.description`)}
-            className="px-gutter py-3"
-          />
+          <View key={format} className="px-gutter py-3">
+            <IconSummary
+              icon={icon}
+              title={t(`import.formats.${format}.name`)}
+              description={t(`import.formats.${format}.description`)}
+            />
+          </View>
         ))}
       </ListSection>
     </StepLayout>

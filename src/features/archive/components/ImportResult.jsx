@@ -26,7 +26,7 @@ export function ImportResult({ preview, summary, pickTask }) {
     <StepLayout actions={actions}>
       <StatusCard
         icon={CircleCheck}
-        iconColor="success"
+        color="success"
         title={t('import.finished')}
         description={fileName}
         counts={summary.counts}

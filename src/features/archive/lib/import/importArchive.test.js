@@ -129,7 +129,11 @@ describe('on a date that has an entry', () => {
   test.each([
     ['text', () => saveEntryText(target.database, DATE, 'あ'.repeat(99_990))],
     [
-      'drawing',
+      'drawing height',
+      () => saveDrawing(target.database, OWNER, { ...TEST_DRAWING, height: 99_900 }),
+    ],
+    [
+      'stroke',
       () =>
         saveDrawing(target.database, OWNER, {
           ...TEST_DRAWING,

@@ -1,5 +1,6 @@
 import { isGroupWithinLimits } from './recordLimits';
 import { getDrawingByOwnerId } from '../../../../shared/database/drawings';
+import { MAX_DRAWING_HEIGHT } from '../../../../shared/lib/limits';
 
 function removeParagraphs(text, paragraphs) {
   return `\n\n${text}\n\n`.replace(`\n\n${paragraphs}\n\n`, '\n\n').slice(2, -2);
@@ -16,12 +17,19 @@ function removeStrokes(drawing, removedStrokes) {
   return strokes.length > 0 ? { ...drawing, strokes } : null;
 }
 
+function canStackDrawings(upperDrawing, lowerDrawing) {
+  if (!upperDrawing || !lowerDrawing) return true;
+  const lowerHeight = Math.ceil(lowerDrawing.height * (upperDrawing.width / lowerDrawing.width));
+  return upperDrawing.height + lowerHeight <= MAX_DRAWING_HEIGHT;
+}
+
 /**
  * Returns the `text`, `drawing` and `mergedIds` that an entry's RecordGroup appends to
  * `storedEntry`, or null if the result would pass a limit.
  */
 export async function selectMergeContent(database, storedEntry, { record, drawing }) {
-  const storedStrokes = (await getDrawingByOwnerId(database, storedEntry.id))?.strokes ?? [];
+  const storedDrawing = await getDrawingByOwnerId(database, storedEntry.id);
+  const storedStrokes = storedDrawing?.strokes ?? [];
   const content = {
     text: record.text,
     drawing,
@@ -36,5 +44,7 @@ export async function selectMergeContent(database, storedEntry, { record, drawin
   const text = [storedEntry.text, content.text].filter(Boolean).join('\n\n');
   const strokes = [...storedStrokes, ...(content.drawing?.strokes ?? [])];
   const mergedGroup = { type: 'entry', record: { text }, photos: [], drawing: { strokes } };
-  return isGroupWithinLimits(mergedGroup) ? content : null;
+  const canMerge =
+    isGroupWithinLimits(mergedGroup) && canStackDrawings(storedDrawing, content.drawing);
+  return canMerge ? content : null;
 }
