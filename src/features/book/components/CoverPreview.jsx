@@ -20,7 +20,7 @@ export function CoverPreview({ title, period, summary }) {
     <View className="items-center gap-3">
       <ThemeScope name="light" aria-hidden>
         <View className="h-[212px] w-[150px] rounded-md border border-border bg-white p-2.5">
-          <View className="flex-1 items-center justify-center gap-1 border border-accent px-0.5">
+          <View className="flex-1 items-center justify-center gap-1 border border-accent px-1.5">
             <Typography variant="caption" isStrong {...miniatureTextProps}>
               {title}
             </Typography>

@@ -1,14 +1,12 @@
 import { buildMilestonesHtml, buildRokuyoHtml } from './dayLabels';
+import { paginateDrawing } from './drawingPagination';
 import { buildTextElement, escapeHtml } from './escapeHtml';
 import { PHOTO_GAP } from './photoLayout';
 import { formatDate } from '../../../shared/i18n/formatDate';
 import { getDayColor } from '../../almanac/lib/dayColor';
 import { getAgeLabels } from '../../childProfiles/lib/ageLabels';
 import { buildDrawingSvg } from '../../drawing/lib/drawingSvg';
-import { splitIntoTiles } from '../../drawing/lib/tiles';
 
-// A page break can fall only between tiles, and a tile of this aspect ratio fits on a page.
-const MAX_TILE_HEIGHT_RATIO = 2;
 const MAX_UNBROKEN_TEXT_LENGTH = 300;
 const MAX_UNBROKEN_BLOCK_COUNT = 8;
 const MAX_UNBROKEN_MEDIA_COUNT = 2;
@@ -51,7 +49,7 @@ function buildFloatingPhotoHtml({ dataUri, width }) {
 }
 
 function buildDrawingHtml(drawing) {
-  const tiles = splitIntoTiles(drawing, drawing.width * MAX_TILE_HEIGHT_RATIO).map(
+  const tiles = paginateDrawing(drawing).map(
     (tile) => `<div class="tile">${buildDrawingSvg(tile)}</div>`,
   );
   return `<div class="drawing">${tiles.join('')}</div>`;

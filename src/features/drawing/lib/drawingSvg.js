@@ -4,7 +4,7 @@ import { buildPaths } from './strokePaths';
 
 /**
  * Returns a standalone SVG document on a white background, so that dark viewers show the ink.
- * `top` is the first visible y coordinate, for a tile from `splitIntoTiles`.
+ * `top` is the first visible y coordinate, for a part of a drawing.
  */
 export function buildDrawingSvg({ strokes, width, height, top = 0 }) {
   const paths = buildPaths(strokes).map(
