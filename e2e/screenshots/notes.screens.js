@@ -130,6 +130,8 @@ for (const [fault, state] of [
     await launchApp();
     await app.setDatabaseFault(fault);
     await app.openTab(t('tabs.Folders'));
+    // The fault can also fail a startup task, whose toast would cover the screen.
+    await expect(app.page.getByRole('status')).toBeHidden();
     await captureScreen(`folders-${state}`);
     await app.openTab(t('tabs.Notes'));
     await captureScreen(`notes-${state}`);
