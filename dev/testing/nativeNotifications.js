@@ -67,6 +67,7 @@ export const nativeModules = {
     setNotificationCategoryAsync: async (id, actions) =>
       void systemState.categories.set(id, actions),
   },
+  ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: {
     setNotificationChannelAsync: async (id, channel) => void systemState.channels.set(id, channel),
     getNotificationChannelAsync: async (id) => systemState.channels.get(id) ?? null,

@@ -4,6 +4,13 @@ import { Platform } from 'react-native';
 
 import { TimePicker } from './TimePicker';
 
+// On Android the library fails at import without its native modules.
+jest.mock('@react-native-community/datetimepicker', () =>
+  require('react-native').Platform.OS === 'android'
+    ? { DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() } }
+    : jest.requireActual('@react-native-community/datetimepicker'),
+);
+
 const PICKED_DATE = new Date('2000-01-01T07:05:00Z');
 
 function renderPicker() {
@@ -34,12 +41,9 @@ if (Platform.OS === 'ios') {
     expect(onChange).toHaveBeenCalledWith('07:05');
   });
 } else {
-  let openDialog;
+  const openDialog = DateTimePickerAndroid.open;
 
-  beforeEach(() => {
-    openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockClear().mockReturnValue();
-    jest.spyOn(DateTimePickerAndroid, 'dismiss').mockClear().mockResolvedValue(true);
-  });
+  beforeEach(() => jest.clearAllMocks());
 
   test('reports the confirmed time as HH:mm and closes', () => {
     const { onChange, onClose } = renderPicker();
