@@ -5,10 +5,14 @@ const CHILD_PROFILES = [
   { name: 'Alexandria Sakurako Winterbott', birthDate: '2026-11-05' },
 ];
 
-test('children', async ({ app, page, launchApp, captureScreen, t }) => {
-  await launchApp();
+async function openChildren(app, t) {
   await app.openTab(t('tabs.Settings'));
   await app.pressButton(new RegExp(`^${t('childProfiles:title')}`));
+}
+
+test('children', async ({ app, page, launchApp, captureScreen, t }) => {
+  await launchApp();
+  await openChildren(app, t);
   await captureScreen('children-empty');
 
   await app.pressButton(t('childProfiles:add'));
@@ -30,3 +34,15 @@ test('children', async ({ app, page, launchApp, captureScreen, t }) => {
   await app.pressButton(t('childProfiles:remove'));
   await captureScreen('children-remove');
 });
+
+for (const [state, beforeLaunch] of [
+  ['loading', (koyomi) => koyomi.setDatabaseFault('blockReads')],
+  ['error', (koyomi) => koyomi.setDatabaseFault('failReads')],
+]) {
+  test(`children, ${state}`, async ({ app, launchApp, captureScreen, t }) => {
+    await launchApp({ beforeLaunch });
+    await captureScreen(`calendar-launch-${state}`);
+    await openChildren(app, t);
+    await captureScreen(`children-${state}`);
+  });
+}

@@ -24,8 +24,9 @@ const REGULAR_FONT = 'PretendardJP-Regular';
 const STRONG_FONT = 'PretendardJP-SemiBold';
 export const CELL_MARGIN = 1.5;
 
-// The width in em that a line must hold: four kanji, or "Butsumetsu".
-const LABEL_WIDTHS_IN_EM = { ja: 4.2, en: 5.4 };
+// The width in em that a line must hold: 憲法記念日, or "Butsumetsu".
+const LABEL_WIDTHS_IN_EM = { ja: 4.7, en: 5.4 };
+const FOUR_KANJI_WIDTH_IN_EM = 4.2;
 
 function getMetrics(cellStyle, { width, rowHeight, fontScale, language }) {
   const base = rowHeight >= MIN_REGULAR_ROW_HEIGHT ? REGULAR_METRICS : COMPACT_METRICS;
@@ -68,6 +69,10 @@ function createStyles(cellStyle, colors, metrics) {
     fontSize: labelFontSize,
     letterSpacing: isJapanese ? 0 : -0.25,
   };
+  // These wrap 勤労感謝の日 before の日, and keep "Thanksgiving" on one line.
+  const longLabel = isJapanese
+    ? { alignSelf: number.alignSelf, maxWidth: labelFontSize * FOUR_KANJI_WIDTH_IN_EM }
+    : { letterSpacing: -0.5 };
   return StyleSheet.create({
     row: { flex: 1, flexDirection: 'row' },
     cell,
@@ -89,15 +94,7 @@ function createStyles(cellStyle, colors, metrics) {
     rokuyo: { ...label, color: colors.textMuted },
     taian: { ...label, color: colors.accent, fontFamily: STRONG_FONT },
     holiday: { ...label, color: colors.holiday },
-    // Four kanji a line break 勤労感謝の日 before の日.
-    longHoliday: {
-      ...label,
-      color: colors.holiday,
-      ...(isJapanese && {
-        alignSelf: number.alignSelf,
-        maxWidth: labelFontSize * LABEL_WIDTHS_IN_EM.ja,
-      }),
-    },
+    longHoliday: { ...label, ...longLabel, color: colors.holiday },
     milestone: { ...label, color: colors.success },
     firstLine: {
       ...label,

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeHolidayServer } from '../../../../dev/fakes/holidayServer';
 import { injectDatabaseFault } from '../../../../dev/lib/databaseFaults';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { addTestReminder } from '../../../../dev/testing/reminders';
 import { advanceTime, renderApp, setAppState } from '../../../../dev/testing/renderApp';
 import { addTestPhoto } from '../../../../dev/testing/storageServices';
@@ -22,11 +23,6 @@ function getButton(name) {
 
 async function adjustControl(label, actionName) {
   fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
-  await advanceTime(50);
-}
-
-async function pressButton(name) {
-  fireEvent.press(getButton(name));
   await advanceTime(50);
 }
 

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp } from '../../../../dev/testing/renderApp';
+import { pressButton } from '../../../../dev/testing/pressButton';
+import { renderApp } from '../../../../dev/testing/renderApp';
 import { createTestServices } from '../../../../dev/testing/testServices';
 import { saveChildProfile } from '../../../shared/database/childProfiles';
 import { saveEntryText } from '../../../shared/database/entries';
@@ -12,11 +13,6 @@ async function renderOnThisDay(date) {
   await saveEntryText(services.database, '2024-11-17', 'First tooth');
   await saveEntryText(services.database, '2025-11-17', 'First shoes');
   return renderApp(services, 'OnThisDay', { date });
-}
-
-async function pressLabel(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime(50);
 }
 
 test('stacks the years newest first, with the age in each', async () => {
@@ -33,7 +29,7 @@ test('stacks the years newest first, with the age in each', async () => {
 test('opens the entry of the pressed year', async () => {
   const { navigation } = await renderOnThisDay('2026-11-17');
 
-  await pressLabel(/First tooth/);
+  await pressButton(/First tooth/);
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'DayEntry',
@@ -44,16 +40,16 @@ test('opens the entry of the pressed year', async () => {
 test('reaches February 29 from a common year', async () => {
   await renderOnThisDay('2026-03-01');
 
-  await pressLabel('Previous day');
+  await pressButton('Previous day');
 
   expect(screen.getByText('First bath')).toBeOnTheScreen();
 });
 
 test('invites this year’s entry on a day that has none', async () => {
   const { navigation } = await renderOnThisDay('2026-11-17');
-  await pressLabel('Next day');
+  await pressButton('Next day');
 
-  await pressLabel('Write about this day');
+  await pressButton('Write about this day');
 
   expect(navigation.getCurrentRoute().params).toEqual({ date: '2026-11-18' });
 });

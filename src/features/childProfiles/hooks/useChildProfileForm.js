@@ -49,7 +49,7 @@ export function useChildProfileForm() {
 
   async function removeProfile() {
     const isConfirmed = await requestConfirmation({
-      title: t('removeTitle', { name: draft.name }),
+      title: t('removeTitle'),
       message: t('removeMessage'),
       confirmLabel: t('remove'),
       isDestructive: true,
