@@ -1,4 +1,4 @@
-const { test } = require('./fixtures');
+const { test, expect } = require('./fixtures');
 const { changeSystemSettings, saveReminder } = require('../support/reminders');
 
 const TITLES = {
@@ -31,6 +31,9 @@ test('reminder sheet', async ({ app, page, locale, captureScreen, t }) => {
   await captureScreen('reminders');
 
   await app.pressButton(new RegExp(`^${t('reminders:form.time')}, `));
+  // While the sheet still grows, Playwright would scroll its container to reach a control.
+  await expect(app.getControl('button', t('reminders:form.add'))).toBeInViewport({ ratio: 1 });
+  await captureScreen('reminders-time-picker');
   await page.getByLabel(t('reminders:form.time'), { exact: true }).fill('08:00');
   await app.pressButton(t('reminders:form.add'));
   await captureScreen('reminders-past-time');
@@ -60,6 +63,7 @@ test('reminder sheet', async ({ app, page, locale, captureScreen, t }) => {
     await saveReminder(app, { time: `${hour}:00`, title: typedTitle });
   await captureScreen('reminders-full');
   await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen('reminders-chips');
 });
 
