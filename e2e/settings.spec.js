@@ -1,7 +1,12 @@
 const { getDateCell } = require('./support/calendar');
 const { test, expect } = require('./support/fixtures');
 const { getBody, launchInNote } = require('./support/notes');
-const { changeSystemSettings, saveReminder, setNotifierState } = require('./support/reminders');
+const {
+  changeSystemSettings,
+  expectPendingTimes,
+  saveReminder,
+  setNotifierState,
+} = require('./support/reminders');
 const { dragRow } = require('./support/reorder');
 
 const START_TIME = '2026-11-17T09:00:00+09:00';
@@ -24,19 +29,9 @@ async function addReminder(app, time, title) {
   await expect(app.page.getByRole('listitem')).toContainText(title);
 }
 
-function expectPendingTimes(page, times) {
-  const getPendingTimes = () =>
-    page.evaluate(() =>
-      window.koyomi.services.notifier.store.getState().pending.map(({ when }) => when),
-    );
-  return expect.poll(getPendingTimes).toEqual(times.map((time) => Date.parse(time)));
-}
-
 function getGridPaths(page) {
-  return page
-    .getByTestId('monthPager')
-    .locator('path')
-    .evaluateAll((paths) => paths.map((path) => path.getAttribute('d')));
+  const locator = page.getByTestId('monthPager').locator('path');
+  return locator.evaluateAll((paths) => paths.map((path) => path.getAttribute('d')));
 }
 
 async function getLeftEdge(locator) {

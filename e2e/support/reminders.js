@@ -1,5 +1,7 @@
 const { randomUUID } = require('node:crypto');
 
+const { expect } = require('@playwright/test');
+
 /** Stores a reminder on 2026-11-17 without the sheet, and returns its id. */
 async function saveReminder(app, fields) {
   const id = randomUUID();
@@ -30,4 +32,12 @@ async function changeSystemSettings(app, changes) {
   await app.setAppState('active');
 }
 
-module.exports = { changeSystemSettings, saveReminder, setNotifierState };
+function expectPendingTimes(page, times) {
+  const getPendingTimes = () =>
+    page.evaluate(() =>
+      window.koyomi.services.notifier.store.getState().pending.map(({ when }) => when),
+    );
+  return expect.poll(getPendingTimes).toEqual(times.map((time) => Date.parse(time)));
+}
+
+module.exports = { changeSystemSettings, expectPendingTimes, saveReminder, setNotifierState };
