@@ -1,3 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const LOCK_SETTINGS_KEY = 'appLock';
+
 function askForResult(promptMessage) {
   const isConfirmed = globalThis.confirm?.(`${promptMessage}\n\nOK stands in for Face ID.`);
   return isConfirmed ? 'success' : 'cancelled';
@@ -8,6 +12,8 @@ export function createFakeDeviceAuthentication() {
   let result = null;
   let promptCount = 0;
   return {
+    getLockSettingsJson: () => AsyncStorage.getItem(LOCK_SETTINGS_KEY),
+    setLockSettingsJson: (json) => AsyncStorage.setItem(LOCK_SETTINGS_KEY, json),
     async authenticateUser({ promptMessage }) {
       promptCount += 1;
       return result ?? askForResult(promptMessage);

@@ -1,9 +1,15 @@
 import { authenticateAsync } from 'expo-local-authentication';
+import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 
 import { deviceAuthentication } from './deviceAuthentication';
 
 jest.mock('expo-local-authentication', () => ({ authenticateAsync: jest.fn() }));
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+  getItemAsync: jest.fn(),
+  setItemAsync: jest.fn(),
+}));
 
 const PROMPT = { promptMessage: 'Unlock', cancelLabel: 'Cancel' };
 
@@ -24,4 +30,14 @@ test.each([
   authenticateAsync.mockResolvedValue({ success: false, error });
 
   expect(await deviceAuthentication.authenticateUser(PROMPT)).toBe(expectedResult);
+});
+
+test('keeps the lock settings in secure storage, for this device only', async () => {
+  const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+  await deviceAuthentication.setLockSettingsJson('{}');
+  await deviceAuthentication.getLockSettingsJson();
+
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('appLock', '{}', options);
+  expect(SecureStore.getItemAsync).toHaveBeenCalledWith('appLock', options);
 });

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 
@@ -10,8 +9,8 @@ import { readLockSettings, writeLockSettings } from '../lib/lockSettings';
 const SYSTEM_INTERFACE_APP_STATE = Platform.OS === 'ios' ? 'inactive' : 'background';
 
 async function launchApp({ result = 'success', isEnabled = true, timeoutMinutes = 0 } = {}) {
-  await writeLockSettings({ isEnabled, timeoutMinutes });
   const services = await createTestServices();
+  await writeLockSettings(services.deviceAuthentication, { isEnabled, timeoutMinutes });
   services.deviceAuthentication.setResult(result);
   return { ...services, ...(await renderApp(services)) };
 }
@@ -93,9 +92,13 @@ describe('at launch', () => {
   });
 
   test('treats unreadable settings as an enabled lock', async () => {
-    await AsyncStorage.setItem('appLock', '{"isEnabled":tr');
+    const { deviceAuthentication } = await createTestServices();
+    await deviceAuthentication.setLockSettingsJson('{"isEnabled":tr');
 
-    expect(await readLockSettings()).toEqual({ isEnabled: true, timeoutMinutes: 0 });
+    expect(await readLockSettings(deviceAuthentication)).toEqual({
+      isEnabled: true,
+      timeoutMinutes: 0,
+    });
   });
 });
 
@@ -175,38 +178,41 @@ test('covers a screen that opens while the app is locked', async () => {
 
 describe('settings', () => {
   test('stores the lock and its timeout', async () => {
-    await launchApp({ isEnabled: false });
+    const { deviceAuthentication } = await launchApp({ isEnabled: false });
 
     await toggleLock();
     await pressControl('button', 'Lock, Immediately');
     await pressControl('radio', 'After 5 minutes');
 
-    expect(await readLockSettings()).toEqual({ isEnabled: true, timeoutMinutes: 5 });
+    expect(await readLockSettings(deviceAuthentication)).toEqual({
+      isEnabled: true,
+      timeoutMinutes: 5,
+    });
   });
 
   test('refuses to turn the lock on when the device has no passcode', async () => {
-    await launchApp({ isEnabled: false, result: 'noPasscode' });
+    const { deviceAuthentication } = await launchApp({ isEnabled: false, result: 'noPasscode' });
 
     await toggleLock();
 
     expect(screen.getByText('Set a device passcode first')).toBeOnTheScreen();
-    expect(await readLockSettings()).toMatchObject({ isEnabled: false });
+    expect(await readLockSettings(deviceAuthentication)).toMatchObject({ isEnabled: false });
   });
 
   test('requires authentication to turn the lock off', async () => {
-    await launchUnlockedApp();
+    const { deviceAuthentication } = await launchUnlockedApp();
 
     await toggleLock();
 
-    expect(await readLockSettings()).toMatchObject({ isEnabled: true });
+    expect(await readLockSettings(deviceAuthentication)).toMatchObject({ isEnabled: true });
   });
 
   test('turns the lock off after the device passcode was removed', async () => {
-    const { screenPrivacy } = await launchApp({ result: 'noPasscode' });
+    const { deviceAuthentication, screenPrivacy } = await launchApp({ result: 'noPasscode' });
 
     await toggleLock();
 
-    expect(await readLockSettings()).toMatchObject({ isEnabled: false });
+    expect(await readLockSettings(deviceAuthentication)).toMatchObject({ isEnabled: false });
     expect(screenPrivacy.isEnabled).toBe(false);
   });
 });

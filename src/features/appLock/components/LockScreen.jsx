@@ -1,16 +1,13 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
-import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { Screen } from '../../../shared/components/Screen';
 import { useBackButton } from '../../../shared/hooks/useBackButton';
+import { dismissKeyboard } from '../../../shared/lib/keyboard';
 import { useAppLock } from '../hooks/useAppLock';
-
-function dismissKeyboard() {
-  KeyboardController.dismiss();
-}
 
 export function LockScreen() {
   const { t } = useTranslation('appLock');

@@ -61,7 +61,7 @@ export function createAppLockStore(deviceAuthentication) {
 
     async function updateSettings(changes) {
       const settings = { ...getState().settings, ...changes };
-      await writeLockSettings(settings);
+      await writeLockSettings(deviceAuthentication, settings);
       setState({ settings });
     }
 
@@ -75,7 +75,7 @@ export function createAppLockStore(deviceAuthentication) {
       unlockApp,
 
       async loadSettings() {
-        const settings = await readLockSettings();
+        const settings = await readLockSettings(deviceAuthentication);
         setState({ settings, isLoaded: true, isLocked: settings.isEnabled });
         isPromptPending = settings.isEnabled;
         showPendingPrompt();

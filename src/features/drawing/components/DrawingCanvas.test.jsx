@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { Path } from 'react-native-svg';
 
 import { advanceTime, renderApp } from '../../../../dev/testing/renderApp';
@@ -233,4 +234,19 @@ test('disables the back swipe until drawing mode ends', async () => {
   await advanceTime(50);
 
   expect(navigation.getCurrentOptions().gestureEnabled).toBe(true);
+});
+
+test('starts drawing mode only after the keyboard has hidden', async () => {
+  await renderApp(await createTestServices(), 'DayEntry', { date: OWNER.date });
+  KeyboardController.isVisible.mockReturnValueOnce(true);
+  KeyboardController.dismiss.mockReturnValueOnce(
+    new Promise((resolve) => setTimeout(resolve, 250)),
+  );
+  pressControl('button', 'Draw');
+
+  await advanceTime(200);
+  expect(screen.queryByLabelText('Handwriting canvas')).toBeNull();
+
+  await advanceTime(100);
+  expect(screen.getByLabelText('Handwriting canvas')).toBeOnTheScreen();
 });

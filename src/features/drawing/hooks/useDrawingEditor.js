@@ -41,9 +41,9 @@ export function useDrawingEditor({ owner, initialDrawing, autosave }) {
       store,
       isDrawing,
       hasStrokes,
-      startDrawing() {
-        // Unlike Keyboard.dismiss(), this also closes the keyboard of a WebView.
-        KeyboardController.dismiss();
+      async startDrawing() {
+        // Until the keyboard has hidden, KeyboardAwareScrollView overrides a scroll to the canvas.
+        if (KeyboardController.isVisible()) await KeyboardController.dismiss();
         store.getState().selectTool('pen');
         setIsDrawing(true);
       },
