@@ -134,6 +134,7 @@ describe('uploads', () => {
 
 describe('failures', () => {
   test('the third one gives the failed status, also across launches', async () => {
+    await editEntry();
     dropAllRequests();
     await launchApp();
     await launchApp();
@@ -165,6 +166,14 @@ describe('failures', () => {
 
     await editEntry();
     await advanceTime(10 * FIVE_MINUTES);
+
+    expect(await getBackupState(services.database)).toMatchObject({ failureCount: 0 });
+  });
+
+  test('an unreachable server is not one while nothing is queued', async () => {
+    dropAllRequests();
+
+    await launchApp();
 
     expect(await getBackupState(services.database)).toMatchObject({ failureCount: 0 });
   });

@@ -2,14 +2,16 @@ import { createStore } from 'zustand/vanilla';
 
 import { getBackupState, markLinkDiverged, updateBackupState } from './backupState';
 import { BLOCKING_ERROR_STATUSES } from './backupStatus';
+import { countPendingChanges } from '../../../shared/database/outbox';
 import { RECORD_TYPES } from '../../../shared/database/recordTypes';
 import { UserFacingError } from '../../../shared/lib/errors';
 import { createSerialQueue } from '../../../shared/lib/serialQueue';
 import { isSubscribed } from '../../account/lib/subscription';
 
 const EDIT_DELAY_MILLISECONDS = 60_000;
-// Indexed by the number of consecutive failures before this one. The last delay repeats.
-const RETRY_DELAYS_MILLISECONDS = [10_000, 30_000, 240_000];
+// Indexed by the number of consecutive failures before this one.
+const RETRY_DELAYS_MILLISECONDS = [10_000, 30_000];
+const MAX_RETRY_DELAY_MILLISECONDS = 240_000;
 
 /** Decides when uploads run, one at a time, and records their failures. */
 export function createBackupScheduler(services, session) {
@@ -66,15 +68,18 @@ export function createBackupScheduler(services, session) {
     const lastErrorCode = error instanceof UserFacingError ? error.code : 'unexpected';
     if (lastErrorCode in BLOCKING_ERROR_STATUSES) {
       await updateBackupState(database, { lastErrorCode, failureCount: 0 });
-    } else if (canUpload() && (await network.getState()).isOnline) {
-      const state = await getBackupState(database);
-      scheduleUpload(
-        RETRY_DELAYS_MILLISECONDS[state.failureCount] ?? RETRY_DELAYS_MILLISECONDS.at(-1),
-      );
-      // A transient error does not resolve a blocking one, whose banner must stay.
-      if (state.lastErrorCode in BLOCKING_ERROR_STATUSES) return;
-      await updateBackupState(database, { lastErrorCode, failureCount: state.failureCount + 1 });
+      return;
     }
+    if (!canUpload() || !(await network.getState()).isOnline) return;
+    const state = await getBackupState(database);
+    const isUpToDate = state.link && (await countPendingChanges(database)) === 0;
+    // A transient error does not resolve a blocking one, whose banner must stay.
+    if (isUpToDate || state.lastErrorCode in BLOCKING_ERROR_STATUSES) {
+      scheduleUpload(MAX_RETRY_DELAY_MILLISECONDS);
+      return;
+    }
+    scheduleUpload(RETRY_DELAYS_MILLISECONDS[state.failureCount] ?? MAX_RETRY_DELAY_MILLISECONDS);
+    await updateBackupState(database, { lastErrorCode, failureCount: state.failureCount + 1 });
   }
 
   async function attemptUpload() {
@@ -93,7 +98,7 @@ export function createBackupScheduler(services, session) {
     } catch (error) {
       if (signal.aborted) return null;
       // On a full disk the failure cannot be stored either.
-      await recordFailure(error).catch(() => scheduleUpload(RETRY_DELAYS_MILLISECONDS.at(-1)));
+      await recordFailure(error).catch(() => scheduleUpload(MAX_RETRY_DELAY_MILLISECONDS));
       return error;
     } finally {
       store.setState({ progress: null });

@@ -200,10 +200,11 @@ describe('one rejected record does not block the rest', () => {
     await expectOnlyRejection(profile.id, rejectionCode);
   });
 
-  test('a record that invalidates its whole batch', async () => {
-    await saveRecord(database, 'childProfile', { id: 'malformed', name: 'A', birthDate: DATE });
+  test('a record that a restore would refuse', async () => {
+    const profile = { id: database.createId(), name: 'A', birthDate: '2026-02-30' };
+    await saveRecord(database, 'childProfile', profile);
 
-    await expectOnlyRejection('malformed', 'invalid_request');
+    await expectOnlyRejection(profile.id, 'invalid_record');
   });
 
   test('a photo whose file is gone', async () => {

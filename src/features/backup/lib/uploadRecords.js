@@ -6,7 +6,11 @@ import {
   setPhotoFileUploaded,
 } from '../../../shared/database/outbox';
 import { getRecord } from '../../../shared/database/records';
-import { SCHEMA_VERSION, serializeRecord } from '../../../shared/database/serializer';
+import {
+  deserializeRecord,
+  SCHEMA_VERSION,
+  serializeRecord,
+} from '../../../shared/database/serializer';
 
 // A batch ends with the record that passes this size. With records of at most 4 MiB, it stays
 // below the server's limit of 8 MiB.
@@ -21,6 +25,16 @@ async function buildItem(database, { id, type, revision }) {
   const record = await getRecord(database, type, id);
   if (record) return { ...serializeRecord(type, record), revision };
   return { id, type, revision, schemaVersion: SCHEMA_VERSION, data: null };
+}
+
+/** One item that a restore refuses would make the whole backup unusable. */
+function isRestorable(item) {
+  try {
+    if (item.data !== null) deserializeRecord(item);
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 function applyBatchResult({ database, retriedPhotoIds }, items, { cursor, rejectedItems }) {
@@ -75,12 +89,17 @@ export async function uploadRecords(run, changes) {
   let byteCount = 0;
   for (const change of changes) {
     const item = await buildItem(run.database, change);
+    if (!isRestorable(item)) {
+      await rejectChange(run.database, change, 'invalid_record');
+      continue;
+    }
     items.push(item);
     byteCount += encoder.encode(JSON.stringify(item)).length;
-    if (byteCount >= BATCH_BYTE_THRESHOLD || change === changes.at(-1)) {
+    if (byteCount >= BATCH_BYTE_THRESHOLD) {
       await uploadBatch(run, items, byteCount);
       items = [];
       byteCount = 0;
     }
   }
+  if (items.length > 0) await uploadBatch(run, items, byteCount);
 }
