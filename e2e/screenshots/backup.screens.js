@@ -36,7 +36,9 @@ test('Account & Backup and the banner', async ({ app, captureScreen, steps, t })
   await captureState('free');
 
   let removeFault = await injectServerFault(app, '/backup/photos', 'hang');
+  const photoRequest = app.page.waitForRequest('**/backup/photos/*');
   await callBilling(app, 'setStatus', 'active');
+  await photoRequest;
   await captureState('running');
   await removeFault();
   await captureState('backedUp');

@@ -41,7 +41,7 @@ export function PremiumActions() {
   }
 
   return (
-    <View className="px-screenMargin pt-2">
+    <View className="mt-auto">
       {storeCall.isError ? (
         <Notice icon={CircleAlert} message={getErrorMessage(storeCall.error)} className="mb-3" />
       ) : (

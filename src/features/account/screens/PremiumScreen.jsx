@@ -22,7 +22,7 @@ export function PremiumScreen() {
     <Screen background="surface">
       <NavigationHeader title={t('premium.title')} />
       <ScrollView
-        contentContainerClassName={`px-screenMargin pb-4 ${isCompact ? 'gap-3' : 'gap-5'}`}
+        contentContainerClassName={`grow px-screenMargin ${isCompact ? 'gap-3' : 'gap-5'}`}
       >
         <View className="mb-2 items-center gap-2">
           <Mascot size={isCompact ? 84 : 168} />
@@ -42,8 +42,8 @@ export function PremiumScreen() {
             description={t(`premium.benefits.${key}.description`)}
           />
         ))}
+        <PremiumActions />
       </ScrollView>
-      <PremiumActions />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../shared/components/ListRow';
 import { ListSection } from '../../../shared/components/ListSection';
+import { Typography } from '../../../shared/components/Typography';
 import { requestConfirmation } from '../../../shared/stores/dialogStore';
 import { showErrorToast } from '../../../shared/stores/toastStore';
 import { useAccountSession, useSessionState } from '../../account/hooks/useAccountSession';
@@ -27,7 +28,19 @@ export function AccountSection() {
 
   return (
     <ListSection title={t('title')} footer={subscriptionDetail}>
-      {account && <ListRow label={t('email')} value={account.email} />}
+      {account && (
+        <ListRow label={t('email')}>
+          <Typography
+            variant="label"
+            color="textMuted"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className="max-w-[70%]"
+          >
+            {account.email}
+          </Typography>
+        </ListRow>
+      )}
       {!hasSession && (
         <ListRow label={t('signIn.title')} onPress={() => navigation.navigate('SignIn')} />
       )}

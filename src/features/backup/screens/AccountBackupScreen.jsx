@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { Notice } from '../../../shared/components/Notice';
@@ -18,6 +19,7 @@ import { useBackupOverview } from '../queries/backupQueries';
 
 export function AccountBackupScreen() {
   const { t } = useTranslation('backup');
+  const insets = useSafeAreaInsets();
   const { refreshAccount } = useAccountSession();
   const { token, account, refreshError } = useSessionState();
   const overviewQuery = useBackupOverview();
@@ -28,28 +30,30 @@ export function AccountBackupScreen() {
   }, [refreshAccount]);
 
   return (
-    <Screen>
+    <Screen hasBottomInset={false}>
       <NavigationHeader title={t('title')} />
       <QueryContent query={overviewQuery}>
         {(overview) => (
-          <ScrollView contentContainerClassName="gap-5 px-screenMargin pb-6 pt-1">
-            {refreshError && !account && (
-              <Notice
-                icon={CircleAlert}
-                message={getErrorMessage(refreshError)}
-                actionLabel={t('banner.retry')}
-                onAction={refreshAccount}
-              />
-            )}
-            <StatusCard overview={overview} />
-            {isSignedIn && overview.rejectedChanges.length > 0 && (
-              <RejectedChanges changes={overview.rejectedChanges} />
-            )}
-            <AccountSection />
-            {isSignedIn && account.subscription.status !== 'none' && (
-              <BackupOptions state={overview.state} />
-            )}
-            {isSignedIn && <DeletionSection />}
+          <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
+            <View className="gap-5 px-screenMargin pb-4 pt-1">
+              {refreshError && !account && (
+                <Notice
+                  icon={CircleAlert}
+                  message={getErrorMessage(refreshError)}
+                  actionLabel={t('banner.retry')}
+                  onAction={refreshAccount}
+                />
+              )}
+              <StatusCard overview={overview} />
+              {isSignedIn && overview.rejectedChanges.length > 0 && (
+                <RejectedChanges changes={overview.rejectedChanges} />
+              )}
+              <AccountSection />
+              {isSignedIn && account.subscription.status !== 'none' && (
+                <BackupOptions state={overview.state} />
+              )}
+              {isSignedIn && <DeletionSection />}
+            </View>
           </ScrollView>
         )}
       </QueryContent>
