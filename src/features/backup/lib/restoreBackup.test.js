@@ -16,7 +16,7 @@ import { getEntry, moveEntry, saveEntryText } from '../../../shared/database/ent
 import { createNote } from '../../../shared/database/notes';
 import { countPendingChanges } from '../../../shared/database/outbox';
 import { listPhotos } from '../../../shared/database/photos';
-import { countMatches } from '../../../shared/database/search';
+import { findMatches } from '../../../shared/database/search';
 import { restoreRecord } from '../../../shared/database/trash/restoreRecord';
 import { listTrashItems } from '../../../shared/database/trash/trashItems';
 import { getPhotoPath } from '../../../shared/lib/photoPaths';
@@ -65,7 +65,8 @@ test('restores every record type, the trash and the photo bytes', async () => {
 test('search finds restored text', async () => {
   await restoreTestBackup(target);
 
-  expect(await countMatches(target.database, 'entry', ['park'])).toBe(1);
+  const matches = await findMatches(target.database, 'entry', ['park'], { offset: 0, limit: 10 });
+  expect(matches.records).toMatchObject([{ date: DATE }]);
 });
 
 test('the next edit takes a revision above every downloaded one', async () => {
