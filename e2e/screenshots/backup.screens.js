@@ -57,7 +57,7 @@ test('Account & Backup and the banner', async ({ app, captureScreen, steps, t })
   const [photo] = (await app.dumpLibrary()).records.photo;
   const photoWithoutFile = { ...photo, id: crypto.randomUUID() };
   await app.callRepository('saveRecord', 'photo', photoWithoutFile);
-  await setNetwork({ isOnline: true });
+  await Promise.all([app.page.waitForResponse('**/backup/items'), setNetwork({ isOnline: true })]);
   await captureState('waitingForWifi');
   await setNetwork({ isWifi: true });
   await captureState('rejected');
