@@ -118,5 +118,7 @@ export async function convertDayOneEntry(json, location, context) {
     listAttachments(entry, field, kind).map(() => skipReason),
   );
   if (!zonedDate) skipReasons.push('timeZoneUnknown');
-  return { type: 'entry', record, photos: await buildPhotos(entry, record, context), skipReasons };
+  const photos = await buildPhotos(entry, record, context);
+  // A date can have several entries with equal text, such as one for each feeding.
+  return { type: 'entry', record, photos, skipReasons, canRepeatText: true };
 }

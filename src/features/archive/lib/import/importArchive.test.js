@@ -8,12 +8,13 @@ import {
   previewZip,
   TEST_DRAWING,
 } from '../../../../../dev/testing/archives';
+import { addTestReminder } from '../../../../../dev/testing/reminders';
 import { addTestPhoto, createStorageServices } from '../../../../../dev/testing/storageServices';
 import { getDrawing, saveDrawing } from '../../../../shared/database/drawings';
 import { getEntry, moveEntry, saveEntryText } from '../../../../shared/database/entries';
 import { createFolder } from '../../../../shared/database/folders';
 import { createNote, getNote } from '../../../../shared/database/notes';
-import { listPhotos } from '../../../../shared/database/photos';
+import { listPhotos, setPhotoKeywords } from '../../../../shared/database/photos';
 import { findRecords, getRecord, saveRecord } from '../../../../shared/database/records';
 import { deserializeRecord, serializeRecord } from '../../../../shared/database/serializer';
 import { restoreRecord } from '../../../../shared/database/trash/restoreRecord';
@@ -152,27 +153,54 @@ describe('on a date that has an entry', () => {
 describe('with a record that the library has', () => {
   beforeEach(() => importSource());
 
-  test('keeps a local edit', async () => {
-    await saveEntryText(target.database, DATE, 'Edited here');
+  test('lists nothing when this phone only added to the text', async () => {
+    await saveEntryText(target.database, DATE, 'From the archive, and more');
 
     expect((await importSourceExpectingNoChange()).skippedItems).toEqual([]);
   });
 
-  test('lists a later edit in the archive, and does not overwrite', async () => {
-    const updatedAt = '2099-01-01T00:00:00.000Z';
-    await saveRecord(source.database, 'entry', { ...sourceEntry, text: 'Later', updatedAt });
+  test.each([
+    ['text', () => saveEntryText(source.database, DATE, 'Edited there')],
+    [
+      'drawing',
+      () =>
+        saveDrawing(source.database, OWNER, {
+          ...TEST_DRAWING,
+          strokes: [{ ...TEST_DRAWING.strokes[0], width: 9 }],
+        }),
+    ],
+  ])('lists different %s in the archive, though this phone edited later', async (_, editSource) => {
+    await editSource();
+    await saveEntryText(target.database, DATE, 'From the archive, and more');
 
     const summary = await importSourceExpectingNoChange();
 
-    expect(summary.skippedItems).toEqual([{ reason: 'laterEdit', date: DATE }]);
+    expect(summary.skippedItems).toEqual([{ reason: 'differentVersion', date: DATE }]);
   });
 
-  test('lists one that is in the trash, and leaves it there', async () => {
-    await trashRecord(target.database, 'entry', sourceEntry.id);
+  test('adds a drawing that it lacks', async () => {
+    await saveDrawing(target.database, OWNER, { ...TEST_DRAWING, strokes: [] });
 
-    const summary = await importSourceExpectingNoChange();
+    await importSource();
 
-    expect(summary.skippedItems).toEqual([{ reason: 'inTrash', date: DATE }]);
+    expect(await getDrawing(target.database, OWNER)).toMatchObject(TEST_DRAWING);
+  });
+
+  test('adds the keywords that its photo lacks', async () => {
+    await setPhotoKeywords(source.database, sourcePhoto.id, ['zoo']);
+    await setPhotoKeywords(target.database, sourcePhoto.id, ['park']);
+
+    await importSource();
+
+    expect(await listPhotos(target.database, OWNER)).toMatchObject([{ keywords: ['park', 'zoo'] }]);
+  });
+
+  test.each(['entry', 'photo'])('restores the %s from this phone’s trash', async (type) => {
+    await trashRecord(target.database, type, { entry: sourceEntry, photo: sourcePhoto }[type].id);
+
+    await importSource();
+
+    expect(await listPhotos(target.database, OWNER)).toEqual([sourcePhoto]);
   });
 
   test('adds nothing after the trash merged it into another entry', async () => {
@@ -184,7 +212,26 @@ describe('with a record that the library has', () => {
   });
 });
 
-test('puts a note in Notes when its folder is in the local trash', async () => {
+test('does not append text that the date’s entry already has under another id', async () => {
+  await saveEntryText(target.database, DATE, 'From the archive');
+
+  await importSource();
+
+  expect((await getEntry(target.database, DATE)).text).toBe('From the archive');
+});
+
+test('lists a reminder past the 10 of its date', async () => {
+  await addTestReminder(source.database, { date: '2099-01-01' });
+  for (let index = 0; index < 10; index += 1) {
+    await addTestReminder(target.database, { date: '2099-01-01' });
+  }
+
+  const summary = await importSource();
+
+  expect(summary.skippedItems).toEqual([{ reason: 'tooManyReminders', date: '2099-01-01' }]);
+});
+
+test('restores a new note’s folder from this phone’s trash', async () => {
   const folder = await createFolder(source.database, { name: 'Recipes' });
   await importSource();
   await trashRecord(target.database, 'folder', folder.id);
@@ -193,7 +240,7 @@ test('puts a note in Notes when its folder is in the local trash', async () => {
   await importSource();
 
   expect(await getNote(target.database, note.id)).toMatchObject({
-    folderId: null,
+    folderId: folder.id,
     deletedAt: null,
   });
 });

@@ -2,8 +2,9 @@ const COUNT_KEYS = { entry: 'entries', note: 'notes', folder: 'folders' };
 
 /**
  * What an import adds or would add. `counts` has the live records, and `otherCount` the reminders,
- * child profiles and trashed records. `existingCount` counts the entries and notes that the library
- * already has. Each of `skippedItems` is a `reason` with the `date` or the `name` that it concerns.
+ * child profiles, trashed records, and the drawings and keywords that stored records lack.
+ * `existingCount` counts the entries and notes that the library already has.
+ * Each of `skippedItems` is a `reason` with the `date` or the `name` that it concerns.
  */
 export function createSummary() {
   return {
@@ -24,7 +25,8 @@ export function addToSummary(summary, group, plan) {
   }
   if (plan.action === 'skip') return;
 
-  summary.counts.photos += record.deletedAt ? 0 : plan.photos.length;
+  summary.counts.photos += record.deletedAt ? 0 : plan.photos.length + plan.trashedPhotoIds.length;
+  summary.otherCount += plan.keywordUpdates.length + (plan.missingDrawing ? 1 : 0);
   if (plan.action === 'keep') {
     if (!record.deletedAt && (type === 'entry' || type === 'note')) summary.existingCount += 1;
   } else if (type === 'settings') {

@@ -11,7 +11,8 @@ function getStrokeKey({ color, width, points }) {
   return JSON.stringify([color, width, points.map(([x, , time]) => [x, time])]);
 }
 
-function removeStrokes(drawing, removedStrokes) {
+/** Returns `drawing` without `removedStrokes`, or null if no stroke remains. */
+export function removeStrokes(drawing, removedStrokes) {
   const removedKeys = new Set(removedStrokes.map(getStrokeKey));
   const strokes = drawing.strokes.filter((stroke) => !removedKeys.delete(getStrokeKey(stroke)));
   return strokes.length > 0 ? { ...drawing, strokes } : null;
@@ -27,11 +28,16 @@ function canStackDrawings(upperDrawing, lowerDrawing) {
  * Returns the `text`, `drawing` and `mergedIds` that an entry's RecordGroup appends to
  * `storedEntry`, or null if the result would pass a limit.
  */
-export async function selectMergeContent(database, storedEntry, { record, drawing }) {
+export async function selectMergeContent(
+  database,
+  storedEntry,
+  { record, drawing, canRepeatText },
+) {
   const storedDrawing = await getDrawingByOwnerId(database, storedEntry.id);
   const storedStrokes = storedDrawing?.strokes ?? [];
   const content = {
-    text: record.text,
+    // Cutting all of an entry's text and pasting it back gives the same text a new id.
+    text: !canRepeatText && storedEntry.text.includes(record.text) ? '' : record.text,
     drawing,
     mergedIds: [record.id, ...record.mergedIds].filter((id) => id !== storedEntry.id),
   };

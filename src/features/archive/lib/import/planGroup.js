@@ -1,9 +1,12 @@
 import { selectMergeContent } from './mergeContent';
 import { isGroupWithinLimits } from './recordLimits';
+import { compareWithStored, selectPhotoChanges } from './storedContent';
+import { getDrawingByOwnerId } from '../../../../shared/database/drawings';
 import { findEqualChildProfile } from '../../../../shared/database/importLookups';
 import { findOwnerRecord } from '../../../../shared/database/owners';
 import { measureLibrary } from '../../../../shared/database/recordGroups';
 import { getRecord } from '../../../../shared/database/records';
+import { listReminders, MAX_REMINDERS_PER_DATE } from '../../../../shared/database/reminders';
 import { countDaysLeft } from '../../../../shared/database/trash/trashItems';
 import { MAX_YEAR, MIN_YEAR, parseDate } from '../../../../shared/lib/dates';
 import { parseNoteHtml } from '../../../../shared/lib/noteHtml';
@@ -12,17 +15,7 @@ import { DEFAULT_SETTINGS } from '../../../../shared/stores/settingsSchema';
 const FIRST_LAUNCH_THEMES = ['light', 'dark'];
 
 function planSkip(...skipReasons) {
-  return { action: 'skip', photos: [], skipReasons };
-}
-
-async function selectNewPhotos(database, photos) {
-  const selection = { photos: [], skipReasons: [] };
-  for (const photo of photos) {
-    if (await getRecord(database, 'photo', photo.id)) continue;
-    if (photo.skipReason) selection.skipReasons.push(photo.skipReason);
-    else selection.photos.push(photo);
-  }
-  return selection;
+  return { action: 'skip', photos: [], trashedPhotoIds: [], keywordUpdates: [], skipReasons };
 }
 
 function areSettingsInitial({ theme, ...preferences }) {
@@ -46,16 +39,35 @@ async function findStoredRecord(database, { type, record }, mergeTargetIds) {
   return findEqualChildProfile(database, record);
 }
 
-async function planStoredRecord(database, { record, photos }, storedRecord) {
-  if (record.deletedAt) return { ...planSkip(), action: 'keep' };
-  if (storedRecord.deletedAt) return planSkip('inTrash');
-  const selection = await selectNewPhotos(database, photos);
-  if (record.updatedAt > storedRecord.updatedAt) selection.skipReasons.push('laterEdit');
-  return { ...selection, action: 'keep', storedRecord };
+async function canRestoreEntry(database, trashedEntry) {
+  const liveEntry = await findOwnerRecord(database, { type: 'entry', date: trashedEntry.date });
+  if (!liveEntry) return true;
+  const drawing = await getDrawingByOwnerId(database, trashedEntry.id);
+  const group = { record: { ...trashedEntry, mergedIds: [] }, drawing, canRepeatText: true };
+  return (await selectMergeContent(database, liveEntry, group)) !== null;
 }
 
-function hasContent({ type, record, photos, drawing }, newPhotos) {
-  if (drawing || newPhotos.length > 0) return true;
+async function planStoredRecord(database, group, storedRecord) {
+  if (group.record.deletedAt) return { ...planSkip(), action: 'keep' };
+  if (!isGroupWithinLimits(group)) return planSkip('tooLarge');
+  const isTrashedEntry = group.type === 'entry' && storedRecord.deletedAt;
+  if (isTrashedEntry && !(await canRestoreEntry(database, storedRecord))) {
+    return planSkip('mergeTooLarge');
+  }
+  const selection = await selectPhotoChanges(database, group.photos);
+  const { missingDrawing, isDifferent } = await compareWithStored(database, storedRecord, group);
+  if (isDifferent) selection.skipReasons.push('differentVersion');
+  const action = storedRecord.deletedAt ? 'restore' : 'keep';
+  return { ...selection, action, storedRecord, missingDrawing };
+}
+
+async function exceedsReminderLimit(database, { type, record }) {
+  if (type !== 'reminder' || record.state === 'cancelled') return false;
+  return (await listReminders(database, record.date)).length >= MAX_REMINDERS_PER_DATE;
+}
+
+function hasContent({ type, record, photos, drawing }, selection) {
+  if (drawing || selection.photos.length + selection.trashedPhotoIds.length > 0) return true;
   if (type === 'entry') return record.text.trim() !== '';
   if (type !== 'note') return type !== 'photo';
   const text = record.title + parseNoteHtml(record.bodyHtml).text;
@@ -72,9 +84,11 @@ async function planNewRecord(database, group) {
   if (record.deletedAt && countDaysLeft(record.deletedAt) === 0) return planSkip('trashExpired');
   if (record.date && !isInCalendarRange(record.date)) return planSkip('dateOutOfRange');
   if (!isGroupWithinLimits(group)) return planSkip('tooLarge');
+  if (await exceedsReminderLimit(database, group)) return planSkip('tooManyReminders');
 
-  const selection = await selectNewPhotos(database, group.photos);
-  if (!hasContent(group, selection.photos)) return planSkip(...selection.skipReasons);
+  const selection = await selectPhotoChanges(database, group.photos);
+  if (record.deletedAt) selection.trashedPhotoIds = [];
+  if (!hasContent(group, selection)) return planSkip(...selection.skipReasons);
 
   const isLiveEntry = type === 'entry' && !record.deletedAt;
   const storedEntry = isLiveEntry && (await findOwnerRecord(database, { type, date: record.date }));
@@ -85,11 +99,12 @@ async function planNewRecord(database, group) {
 }
 
 /**
- * Decides what importing a RecordGroup does, and changes nothing. Returns the `photos` to add, the
- * `skipReasons` of what is left out, and an `action`:
+ * Decides what importing a RecordGroup does, and changes nothing. Returns the fields of
+ * `selectPhotoChanges`, whose `skipReasons` name what is left out, and an `action`:
  * - 'add' saves the record;
  * - 'merge' appends its `content` to `storedRecord`, the entry of its date;
- * - 'keep' leaves `storedRecord`, which is that record or holds it, and adds only `photos`;
+ * - 'keep' leaves `storedRecord`, which is that record or holds it, and adds only what it lacks;
+ * - 'restore' does the same after it takes `storedRecord` out of the trash;
  * - 'skip' saves nothing.
  */
 export async function planGroup(database, group, mergeTargetIds) {

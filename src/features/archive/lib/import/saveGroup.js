@@ -1,10 +1,11 @@
+import { getDrawing, saveDrawing } from '../../../../shared/database/drawings';
 import { appendToEntry } from '../../../../shared/database/entryMerge';
 import { saveNoteWithPhotos } from '../../../../shared/database/notePhotos';
-import { getLiveFolderId } from '../../../../shared/database/owners';
-import { attachPhoto } from '../../../../shared/database/photos';
+import { findOwnerRecord, getLiveFolderId } from '../../../../shared/database/owners';
+import { attachPhoto, setPhotoKeywords } from '../../../../shared/database/photos';
 import { getRecord, saveRecord } from '../../../../shared/database/records';
 import { replaceSettings } from '../../../../shared/database/settingsRecord';
-import { restorePhoto } from '../../../../shared/database/trash/restoreRecord';
+import { restorePhoto, restoreRecord } from '../../../../shared/database/trash/restoreRecord';
 
 /**
  * A photo that several notes show travels with each of them. The first note to arrive owns it,
@@ -55,16 +56,38 @@ async function mergeGroup(
   content.mergedIds.forEach((id) => mergeTargetIds.set(id, storedRecord.id));
 }
 
-async function addMissingPhotos(transaction, { type }, { photos, storedRecord }) {
+async function addMissingContent(transaction, { type }, { photos, missingDrawing, storedRecord }) {
+  const owner = { type, id: storedRecord?.id, date: storedRecord?.date };
   for (const photo of photos) {
-    const { id, date = photo.takenDate } = storedRecord;
-    await attachPhoto(transaction, { type, id, date }, { ...photo, takenDate: date });
+    await attachPhoto(transaction, owner, { ...photo, takenDate: owner.date ?? photo.takenDate });
+  }
+  if (missingDrawing && !(await getDrawing(transaction, owner))) {
+    await saveDrawing(transaction, owner, missingDrawing);
   }
 }
 
-const OPERATIONS = { add: addGroup, merge: mergeGroup, keep: addMissingPhotos };
+async function restoreGroup(transaction, group, plan, mergeTargetIds) {
+  const { id, date } = plan.storedRecord;
+  await restoreRecord(transaction, group.type, id);
+  if (group.type === 'entry') {
+    const entry = await findOwnerRecord(transaction, { type: 'entry', date });
+    entry.mergedIds.forEach((mergedId) => mergeTargetIds.set(mergedId, entry.id));
+  }
+  await addMissingContent(transaction, group, plan);
+}
+
+const OPERATIONS = {
+  add: addGroup,
+  merge: mergeGroup,
+  keep: addMissingContent,
+  restore: restoreGroup,
+};
 
 /** Carries out a plan from `planGroup`. The files of its photos are already written. */
 export async function saveGroup(transaction, group, plan, mergeTargetIds) {
   await OPERATIONS[plan.action]?.(transaction, group, plan, mergeTargetIds);
+  for (const id of plan.trashedPhotoIds) await restoreRecord(transaction, 'photo', id);
+  for (const { id, keywords } of plan.keywordUpdates) {
+    await setPhotoKeywords(transaction, id, keywords);
+  }
 }
