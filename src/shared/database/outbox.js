@@ -10,14 +10,11 @@ const CHANGE_COLUMNS = 'recordId AS id, recordType AS type, revision';
 const NEEDS_FILE_UPLOAD = `recordType = 'photo'
   AND EXISTS (SELECT 1 FROM photos WHERE photos.id = recordId)
   AND NOT EXISTS (SELECT 1 FROM uploadedPhotoFiles WHERE photoId = recordId)`;
-const IS_TOMBSTONE = Object.values(RECORD_TYPES)
-  .map(({ table }) => `NOT EXISTS (SELECT 1 FROM ${table} WHERE ${table}.id = recordId)`)
-  .join(' AND ');
 
 const CHANGE_FILTERS = {
   ready: `NOT (${NEEDS_FILE_UPLOAD})`,
   needsFileUpload: NEEDS_FILE_UPLOAD,
-  tombstone: IS_TOMBSTONE,
+  photoTombstone: "recordType = 'photo' AND recordId NOT IN (SELECT id FROM photos)",
 };
 
 function runOutboxStatement(database, sql, parameters) {

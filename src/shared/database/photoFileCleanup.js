@@ -32,8 +32,10 @@ export function reservePhotoFiles(database, photoIds) {
 }
 
 async function deleteNextPhotoFiles(transaction, fileStorage) {
+  // A running restore may already have counted the file of a staged photo as present.
   const rows = await transaction.getAll(
-    'SELECT photoId FROM unreferencedPhotoFiles WHERE deleteAfter <= ? LIMIT 20',
+    `SELECT photoId FROM unreferencedPhotoFiles
+     WHERE deleteAfter <= ? AND photoId NOT IN (SELECT id FROM stagedRecords) LIMIT 20`,
     [getTimestamp()],
   );
   for (const { photoId } of rows) {

@@ -68,7 +68,12 @@ export function RestoreForm({ snapshot, restore }) {
       </ScrollView>
       <View className="px-screenMargin pb-3 pt-2">
         {progress ? (
-          <Button variant="outlined" label={t('restore.stop')} onPress={restore.stopRestore} />
+          <Button
+            variant="outlined"
+            label={t('restore.stop')}
+            isDisabled={!restore.canStop}
+            onPress={restore.stopRestore}
+          />
         ) : (
           <Button
             label={error ? t('retry') : t('restore.start')}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useBackupController } from './useBackupController';
 import { requestConfirmation } from '../../../shared/stores/dialogStore';
 import { showToast } from '../../../shared/stores/toastStore';
+import { useSessionState } from '../../account/hooks/useAccountSession';
 import { useServerMutation } from '../../account/queries/useServerMutation';
 
 const INITIAL_PROGRESS = { phase: 'records', completedCount: 0, totalCount: 0 };
@@ -14,14 +15,21 @@ export function useRestore() {
   const { t } = useTranslation('backup');
   const navigation = useNavigation();
   const controller = useBackupController();
+  const { account } = useSessionState();
   const abortController = useRef(null);
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
 
-  function confirmRestore({ trashedCount, overwrittenCount }) {
+  function confirmRestore(backup, effects) {
+    const { trashedCount, overwrittenCount, replacedCount, copiedCount, isAccountChanged } =
+      effects;
     const sentences = [
+      isAccountChanged && t('restore.confirmAccountChange', { email: account.email }),
       t('restore.confirmMessage'),
+      backup.replacedAt && t('restore.confirmDisplacement'),
       trashedCount > 0 && t('restore.confirmTrashed', { count: trashedCount }),
       overwrittenCount > 0 && t('restore.confirmOverwritten', { count: overwrittenCount }),
+      replacedCount > 0 && t('restore.confirmReplaced', { count: replacedCount }),
+      copiedCount > 0 && t('restore.confirmCopied', { count: copiedCount }),
     ];
     return requestConfirmation({
       title: t('restore.confirmTitle'),
@@ -43,7 +51,11 @@ export function useRestore() {
     abortController.current = new AbortController();
     const { signal } = abortController.current;
     setProgress(INITIAL_PROGRESS);
-    const callbacks = { confirmRestore, confirmMissingPhotos, onProgress: setProgress };
+    const callbacks = {
+      confirmRestore: (effects) => confirmRestore(backup, effects),
+      confirmMissingPhotos,
+      onProgress: setProgress,
+    };
     return controller.restoreBackup({ backup, signal, ...callbacks }).catch((error) => {
       if (!signal.aborted) throw error;
       showToast(t('restore.stopped'));
@@ -51,12 +63,14 @@ export function useRestore() {
     });
   });
 
+  const canStop = progress.phase !== 'applying';
   const stopRestore = useCallback(() => abortController.current?.abort(), []);
 
   // A notification can open an editor on top, which would later save over the restored entry.
   useFocusEffect(useCallback(() => stopRestore, [stopRestore]));
 
   usePreventRemove(mutation.isPending, async ({ data }) => {
+    if (!canStop) return;
     const shouldLeave = await requestConfirmation({
       title: t('restore.leaveTitle'),
       message: t('restore.safetyNote'),
@@ -70,6 +84,7 @@ export function useRestore() {
     progress: mutation.isPending ? progress : null,
     error: mutation.error,
     isComplete: mutation.data === true,
+    canStop,
     startRestore: mutation.mutate,
     stopRestore,
   };

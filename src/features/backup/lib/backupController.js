@@ -3,11 +3,11 @@ import { createBackupScheduler } from './backupScheduler';
 import { getBackupState, resetBackupState, updateBackupState } from './backupState';
 import { clearRejections } from '../../../shared/database/outbox';
 
-/** Forgets the link after a deletion, unless it is to the backup of another account. */
+/** Resets the backup state after a deletion, unless that state belongs to another account. */
 async function unlinkDeletedBackup({ database, accountId }, changes) {
   const state = await getBackupState(database);
   if (state.accountId === accountId) await resetBackupState(database, null, changes);
-  else await updateBackupState(database, { lastErrorCode: null, ...changes });
+  else await updateBackupState(database, { lastErrorCode: null });
 }
 
 /** Returns the scheduler with the commands that the screens offer. */

@@ -121,6 +121,20 @@ describe('uploads', () => {
     expect(await getPendingCount()).toBe(0);
   });
 
+  test('after a renewal that happened in the background', async () => {
+    controller.handleAppStateChange('background');
+    await advanceTime();
+    jest.setSystemTime(Date.UTC(2026, 11, 20));
+    await services.billing.setStatus('active', { shouldNotify: false });
+    controller.handleAppStateChange('active');
+    await advanceTime();
+
+    await editEntry();
+    await advanceTime(FIVE_MINUTES);
+
+    expect(await getPendingCount()).toBe(0);
+  });
+
   test('after a 402, once the renewed receipt is sent', async () => {
     jest.setSystemTime(Date.UTC(2026, 11, 20));
     await services.billing.setStatus('active', { shouldNotify: false });
@@ -225,6 +239,17 @@ describe('sessions', () => {
     await advanceTime();
 
     expect(await readBackupData(session.store.getState())).toEqual(await readDeviceData(services));
+  });
+
+  test('deleting the cloud copy of a different account leaves automatic backup on', async () => {
+    await signIn('other@example.com');
+    await controller.deleteCloudCopy();
+    await signIn(TEST_EMAIL);
+
+    await editEntry();
+    await advanceTime(FIVE_MINUTES);
+
+    expect(await getPendingCount()).toBe(0);
   });
 
   test('sign-out works while the server is unreachable', async () => {

@@ -169,7 +169,7 @@ export function createBackupScheduler(services, session) {
       const wasInBackground = isInBackground;
       if (appState !== 'inactive') isInBackground = appState === 'background';
       if (isInBackground === wasInBackground) return;
-      if (!isInBackground) session.refreshAccount();
+      if (!isInBackground) session.synchronizeSubscription();
       requestUpload();
     },
 

@@ -1,8 +1,8 @@
 import { getBackupState, markLinkDiverged, resetBackupState } from './backupState';
 import { downloadPhotoFiles, reuseLocalPhotoFiles } from './restorePhotos';
+import { countRestoreEffects } from '../../../shared/database/restore/localChanges';
 import {
   clearStagedRecords,
-  countRestoreEffects,
   discardStagedPhotosWithoutFiles,
   stageItems,
   summarizeStagedRecords,
@@ -58,7 +58,7 @@ async function completePhotos(run) {
 }
 
 /** Returns false if the backup has advanced past `position`. */
-async function tryClaim({ api, database }, position) {
+async function tryClaim({ claimBackup, database }, position) {
   // If the claim succeeds and the swap does not, this session is the writer of records that it
   // does not hold, and must not upload.
   const { link } = await getBackupState(database);
@@ -66,7 +66,7 @@ async function tryClaim({ api, database }, position) {
     await markLinkDiverged(database);
   }
   try {
-    await api.claimBackup({ mode: 'continue', ...position });
+    await claimBackup({ mode: 'continue', ...position });
     return true;
   } catch (error) {
     if (error.code === 'backup_diverged') return false;
@@ -77,16 +77,20 @@ async function tryClaim({ api, database }, position) {
 async function downloadAndSwap(run) {
   const { database, accountId, backup } = run;
   const position = { backupId: backup.backupId, cursor: await downloadRecords(run, 0) };
-  if (!(await run.confirmRestore(await countRestoreEffects(database)))) return false;
+  const { accountId: previousAccountId } = await getBackupState(database);
+  const isAccountChanged = previousAccountId !== null && previousAccountId !== accountId;
+  const effects = await countRestoreEffects(database);
+  if (!(await run.confirmRestore({ ...effects, isAccountChanged }))) return false;
   for (;;) {
     if (!(await completePhotos(run))) return false;
+    // The last step that an abort can stop: the claim changes the server, so the swap must follow.
+    run.reportProgress({ phase: 'applying', completedCount: 0, totalCount: 0 });
     if (await tryClaim(run, position)) break;
     position.cursor = await downloadRecords(run, position.cursor);
   }
-  run.reportProgress({ phase: 'applying', completedCount: 0, totalCount: 0 });
   await database.runTransaction(async (transaction) => {
     await swapInStagedRecords(transaction, (progress) =>
-      run.reportProgress({ phase: 'applying', ...progress }),
+      run.onProgress?.({ phase: 'applying', ...progress }),
     );
     await resetBackupState(transaction, position, { accountId, lastBackupAt: backup.updatedAt });
   });
@@ -99,7 +103,8 @@ async function downloadAndSwap(run) {
  *
  * @param {object} context The services with the session's `api` and `accountId`.
  * @param {object} options
- * @param {(effects: {trashedCount: number, overwrittenCount: number}) => Promise<boolean>} options.confirmRestore
+ * @param {(effects: object) => Promise<boolean>} options.confirmRestore Receives the result of
+ *   countRestoreEffects, and `isAccountChanged` if the library was approved for another account.
  * @param {(photoCount: number) => Promise<boolean>} options.confirmMissingPhotos
  * @param {(progress: {phase: string, completedCount: number, totalCount: number}) => void} [options.onProgress]
  * @param {AbortSignal} [options.signal]
@@ -109,7 +114,14 @@ export async function restoreBackup(context, { signal, onProgress, ...options })
     if (signal?.aborted) throw new Error(`The restore was aborted in phase=${progress.phase}`);
     onProgress?.(progress);
   }
-  const run = { ...context, ...options, api: context.api.bindSignal(signal), reportProgress };
+  const run = {
+    ...context,
+    ...options,
+    api: context.api.bindSignal(signal),
+    claimBackup: context.api.claimBackup,
+    onProgress,
+    reportProgress,
+  };
   await clearStagedRecords(context.database);
   try {
     return await downloadAndSwap(run);

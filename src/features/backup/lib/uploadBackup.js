@@ -93,8 +93,9 @@ async function drainOutbox(run) {
       lastRevision = await uploadChanges(run, 'ready', lastRevision);
     } while (await uploadPhotoGroup(run));
   } catch (error) {
-    // Deletions are what frees the quota, so they must not wait behind a record that needs it.
-    if (error.code === 'quota_exceeded') await uploadChanges(run, 'tombstone');
+    // Photo deletions free the quota, so they must not wait behind a record that needs it. Other
+    // tombstones do wait: a merged entry's text may be in a record that was refused.
+    if (error.code === 'quota_exceeded') await uploadChanges(run, 'photoTombstone');
     throw error;
   }
   if ((await countPendingChanges(run.database)) !== run.reportedPendingCount) {

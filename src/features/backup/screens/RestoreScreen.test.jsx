@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createAccountServices } from '../../../../dev/testing/accountServices';
 import { createTestDevice, setSubscriptionEnd } from '../../../../dev/testing/backupDevices';
@@ -10,6 +10,7 @@ import { createTestServices } from '../../../../dev/testing/testServices';
 import { getEntry, saveEntryText } from '../../../shared/database/entries';
 import { replaceSettings } from '../../../shared/database/settingsRecord';
 import { getSettings } from '../../../shared/stores/settingsStore';
+import { updateBackupState } from '../lib/backupState';
 import { uploadBackup } from '../lib/uploadBackup';
 
 const DATE = '2026-11-03';
@@ -60,9 +61,26 @@ test('the confirmation says what goes to the trash', async () => {
 
   await pressButton('Restore this backup');
 
-  expect(
-    screen.getByText(/1 entry or note that isn’t in the backup goes to Trash/),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/1 item that’s only on this phone goes to Trash/)).toBeOnTheScreen();
+});
+
+test('the confirmation asks before the diary of another account is uploaded', async () => {
+  await updateBackupState(services.database, { accountId: 'another-account' });
+  await renderApp(services, 'Restore');
+
+  await pressButton('Restore this backup');
+
+  expect(screen.getByText(/Trash will be uploaded to user@example.com/)).toBeOnTheScreen();
+});
+
+test('the confirmation of a replaced backup says that it displaces the current one', async () => {
+  await services.api.claimBackup({ mode: 'replace' });
+  await renderApp(services, 'Restore');
+  fireEvent.press(screen.getByRole('radio', { name: /Replaced/ }));
+
+  await pressButton('Restore this backup');
+
+  expect(screen.getByText(/It also replaces your current backup/)).toBeOnTheScreen();
 });
 
 test('settings and reminders take effect without a restart', async () => {

@@ -1,6 +1,4 @@
-import { getRecord } from '../records';
-import { RECORD_TYPES } from '../recordTypes';
-import { deserializeRecord, SCHEMA_VERSION, serializeRecord } from '../serializer';
+import { deserializeRecord, SCHEMA_VERSION } from '../serializer';
 
 // stagedRecords is the temporary store of a restore. A row whose record is NULL is a tombstone.
 
@@ -99,50 +97,4 @@ export function summarizeStagedRecords(database) {
          AS missingPhotoByteCount
      FROM stagedRecords`,
   );
-}
-
-/** Selects the live local records of a type with a trash that the backup lacks. */
-export function buildTrashedIdsSql(type) {
-  return `SELECT id FROM ${RECORD_TYPES[type].table} AS local
-    WHERE deletedAt IS NULL AND NOT ${buildIsStagedCondition()}`;
-}
-
-/** Selects, by type, the local records that the backup lacks and the trash cannot hold. */
-export const DELETED_IDS_SQL = {
-  drawing: `SELECT id FROM drawings AS local
-    WHERE NOT ${buildIsStagedCondition()} AND ${buildIsStagedCondition('local.ownerId')}`,
-  reminder: `SELECT id FROM reminders AS local WHERE NOT ${buildIsStagedCondition()}`,
-  childProfile: `SELECT id FROM childProfiles AS local WHERE NOT ${buildIsStagedCondition()}`,
-};
-
-async function countRows(database, selectStatements) {
-  const row = await database.getFirst(
-    `SELECT count(*) AS rowCount FROM (${selectStatements.join(' UNION ALL ')})`,
-  );
-  return row.rowCount;
-}
-
-async function differsFromStagedRecord(database, id) {
-  const { type, record } = await getStagedItem(database, id);
-  const localRecord = await getRecord(database, type, id);
-  const encodeRecord = (value) => JSON.stringify(serializeRecord(type, value));
-  return localRecord !== null && encodeRecord(localRecord) !== encodeRecord(record);
-}
-
-/**
- * Returns what the swap will do to local data: `trashedCount` entries and notes go to the trash,
- * and `overwrittenCount` unsent edits are lost.
- */
-export async function countRestoreEffects(database) {
-  let overwrittenCount = await countRows(database, Object.values(DELETED_IDS_SQL));
-  await forEachId(
-    database,
-    `SELECT id FROM stagedRecords WHERE record IS NOT NULL AND type != 'settings'
-       AND EXISTS (SELECT 1 FROM outbox WHERE recordId = stagedRecords.id)`,
-    async (id) => {
-      if (await differsFromStagedRecord(database, id)) overwrittenCount += 1;
-    },
-  );
-  const trashedCount = await countRows(database, ['entry', 'note'].map(buildTrashedIdsSql));
-  return { trashedCount, overwrittenCount };
 }

@@ -3,30 +3,17 @@ import { findOwnerRecord, getDrawingId } from '../owners';
 import { deleteRecord, saveRecord } from '../records';
 import { RECORD_TYPES } from '../recordTypes';
 import { replaceSettings } from '../settingsRecord';
+import { discardLocalChanges, listIncomingDeletions, renewDeletions } from './localChanges';
 import { repairLibrary } from './repair';
 import {
   buildIsStagedCondition,
   buildStagedIdsSql,
-  buildTrashedIdsSql,
   clearStagedRecords,
-  DELETED_IDS_SQL,
   forEachId,
   forEachIdPage,
   getStagedItem,
   summarizeStagedRecords,
 } from './staging';
-import { trashRecord } from '../trash/trashRecord';
-
-async function removeLocalOnlyRecords(transaction) {
-  for (const type of ['folder', 'note', 'entry', 'photo']) {
-    await forEachId(transaction, buildTrashedIdsSql(type), (id) =>
-      trashRecord(transaction, type, id),
-    );
-  }
-  for (const [type, selectSql] of Object.entries(DELETED_IDS_SQL)) {
-    await forEachId(transaction, selectSql, (id) => deleteRecord(transaction, type, id));
-  }
-}
 
 /** Frees every date, since the backup can have an entry on another date than its local version. */
 function deleteSupersededEntries(transaction) {
@@ -67,7 +54,8 @@ async function writeStagedRecord(transaction, id) {
 export async function swapInStagedRecords(transaction, onProgress) {
   const { maxRevision, recordCount } = await summarizeStagedRecords(transaction);
   await raiseRevisionCounter(transaction, maxRevision);
-  await removeLocalOnlyRecords(transaction);
+  const incomingDeletions = await listIncomingDeletions(transaction);
+  await discardLocalChanges(transaction);
   await deleteSupersededEntries(transaction);
 
   let completedCount = 0;
@@ -82,6 +70,7 @@ export async function swapInStagedRecords(transaction, onProgress) {
   await clearUploadedPhotoFiles(transaction);
   await transaction.runStatement(`INSERT INTO uploadedPhotoFiles ${buildStagedIdsSql('photo')}`);
   await rebuildOutbox(transaction, `NOT ${buildIsStagedCondition()}`);
+  await renewDeletions(transaction, incomingDeletions);
   await repairLibrary(transaction);
   await clearStagedRecords(transaction);
 }
