@@ -16,6 +16,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').rando
 jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: async () => require('../../dev/testing/database').createTestConnection(),
 }));
+jest.mock('@react-native-community/datetimepicker', () => require('react-native').View);
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
 jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),

@@ -1,7 +1,9 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { TextInput, View } from 'react-native';
 
+import { FieldError } from './FieldError';
 import { Typography } from './Typography';
+import { UncontrolledTextInput } from './UncontrolledTextInput';
 import { useTheme } from '../styles/theme';
 import { fontSize, spacing } from '../styles/tokens';
 
@@ -13,21 +15,7 @@ const INPUT_STYLE = {
   fontSize: fontSize.body,
 };
 
-/** Returns the props that give a TextInput the theme's placeholder, caret and keyboard. */
-export function useTextInputTheme() {
-  const { colors, colorScheme } = useTheme();
-  return {
-    placeholderTextColor: colors.textMuted,
-    cursorColor: colors.accent,
-    selectionHandleColor: colors.accent,
-    keyboardAppearance: colorScheme,
-  };
-}
-
-/**
- * A single-line field. Pass `defaultValue`: a controlled `value` or a `maxLength` interrupts
- * Japanese IME composition on iOS.
- */
+/** A labelled single-line field. It takes `defaultValue`, as UncontrolledTextInput does. */
 export function TextField({
   label,
   isLabelVisible = true,
@@ -37,8 +25,6 @@ export function TextField({
   ...inputProps
 }) {
   const { colors } = useTheme();
-  const themeProps = useTextInputTheme();
-  const Input = isInSheet ? BottomSheetTextInput : TextInput;
   return (
     <View className={`gap-1.5 ${className}`}>
       {isLabelVisible && (
@@ -49,24 +35,14 @@ export function TextField({
       <View
         className={`rounded-button border bg-surfaceMuted ${errorMessage ? 'border-danger' : 'border-surfaceMuted'}`}
       >
-        <Input
+        <UncontrolledTextInput
+          Input={isInSheet ? BottomSheetTextInput : TextInput}
           aria-label={label}
           style={[INPUT_STYLE, { color: colors.text }]}
-          {...themeProps}
           {...inputProps}
         />
       </View>
-      {errorMessage ? (
-        <Typography
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color="danger"
-          className="px-1"
-        >
-          {errorMessage}
-        </Typography>
-      ) : null}
+      <FieldError message={errorMessage} />
     </View>
   );
 }

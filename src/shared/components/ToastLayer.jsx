@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 
 import { Typography } from './Typography';
+import { useDialogStore } from '../stores/dialogStore';
 import { hideToast, useToastStore } from '../stores/toastStore';
 
 const MIN_DURATION_MILLISECONDS = 2500;
@@ -15,6 +16,7 @@ function getDuration({ message, action }) {
 
 export function ToastLayer() {
   const toast = useToastStore((state) => state.toast);
+  const isDialogOpen = useDialogStore((state) => state.dialogs.length > 0);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -28,7 +30,7 @@ export function ToastLayer() {
     toast.action.onPress();
   }
 
-  if (!toast) return null;
+  if (!toast || isDialogOpen) return null;
   return (
     <View
       pointerEvents={toast.action ? 'box-none' : 'none'}

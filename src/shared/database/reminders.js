@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
 import { deleteRecord, findRecords, saveRecord } from './records';
+import { addDays, getToday } from '../lib/dates';
 import { UserFacingError } from '../lib/errors';
 import { assertWithinLimit, countCharacters } from '../lib/limits';
 
@@ -80,6 +81,20 @@ export function markRemindersFired(database, cutoffTime) {
         state: 'fired',
         snoozedUntil: null,
       });
+    }
+  });
+}
+
+/**
+ * Schedules again each reminder that was marked as fired while the clock was set ahead. A time zone
+ * change moves the date back by up to a day, and must not repeat a reminder.
+ */
+export function reactivateFutureReminders(database) {
+  return database.runTransaction(async (transaction) => {
+    const tomorrow = addDays(getToday(), 1);
+    for (const reminder of await findRecords(transaction, 'reminder', 'date > ?', [tomorrow])) {
+      if (reminder.state !== 'fired') continue;
+      await saveRecord(transaction, 'reminder', { ...reminder, state: 'scheduled' });
     }
   });
 }

@@ -27,6 +27,12 @@ export function useLocalInfiniteQuery(options) {
   return useInfiniteQuery(buildLocalQueryOptions(useServices().database, options));
 }
 
+/** Fetching a page would cancel a running refetch and leave the loaded pages stale, so it waits. */
+export async function loadNextPage(query) {
+  if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+  if (query.hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
+}
+
 /** `mutationFn` receives `(database, variables)`. A failure shows a toast unless `onError` is set. */
 export function useLocalMutation(mutationFn, options) {
   const { database } = useServices();

@@ -25,7 +25,12 @@ export function BookResult({ book: { volumes, skippedPhotoCount, areHolidaysMiss
 
   return (
     <View className="gap-3">
-      <Typography role="heading" aria-live="polite" variant="title" className="text-center">
+      <Typography
+        role="heading"
+        accessibilityLiveRegion="polite"
+        variant="title"
+        className="text-center"
+      >
         {t('finished')}
       </Typography>
       {volumes.length === 1 ? (

@@ -35,7 +35,12 @@ export function CoverPreview({ title, period, summary }) {
           </View>
         </View>
       </ThemeScope>
-      <Typography aria-live="polite" variant="label" color="textMuted" className="text-center">
+      <Typography
+        accessibilityLiveRegion="polite"
+        variant="label"
+        color="textMuted"
+        className="text-center"
+      >
         {summary.entryCount > 0 ? formatContentCounts(summary, t) : t('emptyPeriod')}
       </Typography>
     </View>

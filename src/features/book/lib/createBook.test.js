@@ -1,19 +1,16 @@
 import { DomUtils, parseDocument } from 'htmlparser2';
-import { createInstance } from 'i18next';
 
 import { buildMonthPeriod, buildRangePeriod, buildYearPeriod } from './bookPeriod';
 import { createBook } from './createBook';
 import { addTestPhoto, createStorageServices } from '../../../../dev/testing/storageServices';
+import { createTranslator } from '../../../../dev/testing/translation';
 import { saveDrawing } from '../../../shared/database/drawings';
 import { saveEntryText } from '../../../shared/database/entries';
 import { saveRecord } from '../../../shared/database/records';
 import { trashRecord } from '../../../shared/database/trash/trashRecord';
-import { resources } from '../../../shared/i18n/resources';
 import { getPhotoPath } from '../../../shared/lib/photoPaths';
 
 const OWNER = { type: 'entry', date: '2026-11-03' };
-const i18n = createInstance();
-i18n.init({ resources, lng: 'ja', initAsync: false, interpolation: { escapeValue: false } });
 
 let services;
 let database;
@@ -29,7 +26,7 @@ function printBook(overrides, controls) {
     period: buildMonthPeriod('2026-11'),
     title: '日々の記録',
     language: 'ja',
-    t: i18n.t,
+    t: createTranslator('ja'),
     weekStart: 0,
     showRokuyo: true,
     loadHolidays: async () => ({ holidayNames: { '2026-11-03': '文化の日' } }),

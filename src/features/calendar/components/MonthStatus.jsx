@@ -1,10 +1,9 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '../../../shared/components/Icon';
-import { Notice } from '../../../shared/components/Notice';
+import { LoadErrorNotice } from '../../../shared/components/LoadErrorNotice';
 import { Typography } from '../../../shared/components/Typography';
 import { parseDate } from '../../../shared/lib/dates';
 import { useHolidays } from '../../almanac/queries/holidayQueries';
@@ -17,22 +16,14 @@ export function MonthStatus({ month }) {
   const { isError, refetch } = useMonthSummary(month);
 
   if (isError) {
-    return (
-      <Notice
-        icon={CircleAlert}
-        message={t('loadFailed')}
-        actionLabel={t('retry')}
-        onAction={refetch}
-        className="mx-screenMargin mt-1"
-      />
-    );
+    return <LoadErrorNotice message={t('loadFailed')} onRetry={refetch} />;
   }
   if (!isUnavailable) return null;
   return (
     <View className="flex-row items-center justify-center gap-1.5 px-screenMargin pt-0.5">
       <Icon icon={CloudOff} color="textMuted" size={13} />
       <Typography
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="caption"
         color="textMuted"
         maxFontSizeMultiplier={1.3}

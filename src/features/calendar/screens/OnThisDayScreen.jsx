@@ -73,7 +73,7 @@ export function OnThisDayScreen({ navigation, route }) {
         />
         <Typography
           role="heading"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="title"
           className="flex-1 text-center"
         >
@@ -94,7 +94,7 @@ export function OnThisDayScreen({ navigation, route }) {
             key={monthDay}
             entries={entries}
             monthDay={monthDay}
-            onOpenDate={(date) => navigation.navigate('DayEntry', { date })}
+            onOpenDate={(date) => navigation.navigate('DayEntry', { date }, { pop: true })}
           />
         )}
       </QueryContent>

@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, TextInput, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { EntryHeading } from './EntryHeading';
 import { EDITOR_TOOLBAR_HEIGHT } from '../../../shared/components/EditorToolbar';
-import { useTextInputTheme } from '../../../shared/components/TextField';
+import { UncontrolledTextInput } from '../../../shared/components/UncontrolledTextInput';
 import { getToday } from '../../../shared/lib/dates';
 import { DrawingCanvas } from '../../drawing/components/DrawingCanvas';
 import { PhotoStrip } from '../../photos/components/PhotoStrip';
@@ -25,7 +25,6 @@ export function EntryBody({
   onReminderPress,
 }) {
   const { t } = useTranslation('diary');
-  const inputThemeProps = useTextInputTheme();
   const scrollViewRef = useRef(null);
   const textInputRef = useRef(null);
   const [viewportHeight, setViewportHeight] = useState(null);
@@ -53,7 +52,7 @@ export function EntryBody({
     >
       <View aria-hidden={isDrawing} collapsable={false} className="pb-3">
         <EntryHeading date={date} onReminderPress={onReminderPress} />
-        <TextInput
+        <UncontrolledTextInput
           ref={textInputRef}
           aria-label={t('text')}
           multiline
@@ -64,7 +63,6 @@ export function EntryBody({
           defaultValue={session.initialText}
           onChangeText={onChangeText}
           className="min-h-[136px] px-screenMargin pb-4 pt-1.5 font-regular text-[16px] leading-[28px] text-text"
-          {...inputThemeProps}
         />
         <PhotoStrip date={date} addButtons={photoButtons} />
       </View>

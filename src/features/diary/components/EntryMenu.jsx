@@ -1,14 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import CalendarArrowUp from 'lucide-react-native/icons/calendar-arrow-up';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DatePickerSheet } from '../../../shared/components/DatePickerSheet';
 import { OverflowMenu } from '../../../shared/components/OverflowMenu';
 
-/** The overflow menu: moving the entry, and the buttons that the toolbar hides. */
+/** The overflow menu: other years, moving the entry, and the buttons that the toolbar hides. */
 export function EntryMenu({ date, entryActions, hiddenButtons }) {
   const { t } = useTranslation('diary');
   const [isMoveSheetOpen, setIsMoveSheetOpen] = useState(false);
+  const navigation = useNavigation();
+  const onThisDayItem = {
+    id: 'onThisDay',
+    icon: CalendarClock,
+    label: t('calendar:onThisDay.title'),
+    onPress: () => navigation.navigate('OnThisDay', { date }),
+  };
   const moveItem = {
     id: 'move',
     icon: CalendarArrowUp,
@@ -23,7 +32,7 @@ export function EntryMenu({ date, entryActions, hiddenButtons }) {
 
   return (
     <>
-      <OverflowMenu items={[moveItem, ...hiddenButtons]} />
+      <OverflowMenu items={[onThisDayItem, moveItem, ...hiddenButtons]} />
       <DatePickerSheet
         isOpen={isMoveSheetOpen}
         onClose={() => setIsMoveSheetOpen(false)}

@@ -19,7 +19,8 @@ export function FolderColorPicker({ selectedColor, onSelect }) {
             aria-label={t(`colors.${color}`)}
             aria-checked={isSelected}
             onPress={() => onSelect(color)}
-            className="w-1/5 items-center active:opacity-60"
+            // Five widths of 20% overflow the row by a rounding error at some screen densities.
+            className="w-[19.9%] items-center active:opacity-60"
           >
             <View
               className={`h-12 w-12 items-center justify-center rounded-full border-2 ${isSelected ? 'border-text' : 'border-surface'}`}

@@ -9,6 +9,7 @@ import { NoteCard } from './NoteCard';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { QueryContent } from '../../../shared/components/QueryContent';
 import { useDateFormat } from '../../../shared/hooks/useDateFormat';
+import { loadNextPage } from '../../../shared/hooks/useLocalQuery';
 import { useServices } from '../../../shared/hooks/useServices';
 import { useToday } from '../../../shared/hooks/useToday';
 import { useNoteSummaries } from '../queries/noteQueries';
@@ -35,12 +36,6 @@ export function NoteList({ folderId, emptyTitle, emptyMessage, bottomInset = 0 }
     navigation.navigate('NoteEditor', { noteId: database.createId(), folderId });
   }
 
-  async function loadNextPage() {
-    // Fetching a page cancels a refetch in progress, which would leave the loaded pages stale.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    if (query.hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
-  }
-
   function renderCard({ item }) {
     const editTimeLabel = formatRecentTimestamp(item.updatedAt);
     return <NoteCard summary={item} editTimeLabel={editTimeLabel} onOpen={openNote} />;
@@ -65,7 +60,7 @@ export function NoteList({ folderId, emptyTitle, emptyMessage, bottomInset = 0 }
               renderItem={renderCard}
               maintainVisibleContentPosition={SCROLL_ANCHORING}
               contentContainerStyle={{ paddingBottom: ADD_BUTTON_CLEARANCE + bottomInset }}
-              onEndReached={loadNextPage}
+              onEndReached={() => loadNextPage(query)}
               onEndReachedThreshold={1}
             />
             <AddButton label={t('list.newNote')} onPress={openNewNote} bottomInset={bottomInset} />

@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
 
-import { useTextInputTheme } from '../../../shared/components/TextField';
-import { Typography } from '../../../shared/components/Typography';
+import { FieldError } from '../../../shared/components/FieldError';
+import { UncontrolledTextInput } from '../../../shared/components/UncontrolledTextInput';
 import { countCharacters, MAX_NOTE_TITLE_LENGTH } from '../../../shared/lib/limits';
 
 export function NoteTitleField({ initialTitle, autoFocus, onChange, onSubmit }) {
   const { t } = useTranslation('notes');
-  const themeProps = useTextInputTheme();
   const [isTooLong, setIsTooLong] = useState(false);
 
   function handleChangeText(text) {
@@ -20,7 +18,7 @@ export function NoteTitleField({ initialTitle, autoFocus, onChange, onSubmit }) 
 
   return (
     <>
-      <TextInput
+      <UncontrolledTextInput
         aria-label={t('editor.title')}
         placeholder={t('editor.title')}
         defaultValue={initialTitle}
@@ -34,12 +32,12 @@ export function NoteTitleField({ initialTitle, autoFocus, onChange, onSubmit }) 
         onChangeText={handleChangeText}
         onSubmitEditing={onSubmit}
         className="min-h-minTouchTarget px-0 py-1 font-strong text-[26px] text-text"
-        {...themeProps}
       />
       {isTooLong && (
-        <Typography role="alert" aria-live="polite" variant="caption" color="danger">
-          {t('errors.title_too_long', { limit: MAX_NOTE_TITLE_LENGTH })}
-        </Typography>
+        <FieldError
+          message={t('errors.title_too_long', { limit: MAX_NOTE_TITLE_LENGTH })}
+          className=""
+        />
       )}
     </>
   );

@@ -4,8 +4,8 @@ import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, useWindowDimensions } from 'react-native';
 
-import { PhotoLoadNotice } from './PhotoLoadNotice';
 import { Icon } from '../../../shared/components/Icon';
+import { LoadErrorNotice } from '../../../shared/components/LoadErrorNotice';
 import { MenuSheet } from '../../../shared/components/MenuSheet';
 import { PhotoThumbnail } from '../../../shared/components/PhotoThumbnail';
 import { Typography } from '../../../shared/components/Typography';
@@ -70,7 +70,7 @@ export function PhotoStrip({ date, addButtons }) {
     lastPhotoIdRef.current = photos.at(-1)?.id;
   }
 
-  if (isError) return <PhotoLoadNotice onRetry={refetch} />;
+  if (isError) return <LoadErrorNotice message={t('loadFailed')} onRetry={refetch} />;
   return (
     <>
       <ScrollView

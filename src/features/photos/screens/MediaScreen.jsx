@@ -1,25 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../shared/components/EmptyState';
+import { LoadErrorNotice } from '../../../shared/components/LoadErrorNotice';
 import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { QueryContent } from '../../../shared/components/QueryContent';
 import { Screen } from '../../../shared/components/Screen';
 import { Skeleton } from '../../../shared/components/Skeleton';
+import { loadNextPage } from '../../../shared/hooks/useLocalQuery';
 import { getToday } from '../../../shared/lib/dates';
 import { AlbumGrid } from '../components/AlbumGrid';
-import { PhotoLoadNotice } from '../components/PhotoLoadNotice';
 import { openOwner } from '../lib/openOwner';
 import { useAlbumRows } from '../queries/photoQueries';
 
 export function MediaScreen({ navigation }) {
   const { t } = useTranslation('photos');
   const albumQuery = useAlbumRows();
-
-  async function loadNextPage() {
-    // Requesting a page would cancel a running refetch and leave its stale rows in the list.
-    if (albumQuery.isRefetching) await albumQuery.refetch({ cancelRefetch: false });
-    if (albumQuery.hasNextPage) await albumQuery.fetchNextPage({ cancelRefetch: false });
-  }
+  const loadMorePhotos = () => loadNextPage(albumQuery);
 
   return (
     <Screen background="surface" hasBottomInset={false}>
@@ -34,12 +30,13 @@ export function MediaScreen({ navigation }) {
               rows={rows}
               footer={
                 albumQuery.isError ? (
-                  <PhotoLoadNotice
-                    onRetry={albumQuery.isFetchNextPageError ? loadNextPage : albumQuery.refetch}
+                  <LoadErrorNotice
+                    message={t('loadFailed')}
+                    onRetry={albumQuery.isFetchNextPageError ? loadMorePhotos : albumQuery.refetch}
                   />
                 ) : null
               }
-              onEndReached={loadNextPage}
+              onEndReached={loadMorePhotos}
             />
           ) : (
             <EmptyState

@@ -1,9 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 
 import { Button } from '../../../shared/components/Button';
 import { Chip } from '../../../shared/components/Chip';
+import { FieldError } from '../../../shared/components/FieldError';
 import { TextField } from '../../../shared/components/TextField';
 import { Typography } from '../../../shared/components/Typography';
 import { SNOOZE_MINUTE_OPTIONS } from '../../../shared/database/reminders';
@@ -53,10 +54,6 @@ export function ReminderForm({ date, title, onChangeTitle, onCreated }) {
   } = useCreateReminder(onCreated);
   const timeLabel = formatReminderTime({ date, time }, i18n.language);
 
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(getErrorMessage(error));
-  }, [error]);
-
   function togglePicker() {
     Keyboard.dismiss();
     setIsPickerOpen(!isPickerOpen);
@@ -98,11 +95,7 @@ export function ReminderForm({ date, title, onChangeTitle, onCreated }) {
           className="flex-1"
         />
       </View>
-      {error && (
-        <Typography role="alert" variant="caption" color="danger" className="-mt-1 px-1">
-          {getErrorMessage(error)}
-        </Typography>
-      )}
+      <FieldError message={error && getErrorMessage(error)} className="-mt-1 px-1" />
       {isPickerOpen && (
         <TimePicker
           label={t('form.time')}

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { Keyboard, View } from 'react-native';
 import { NotificationNotice } from './NotificationNotice';
 import { ReminderForm } from './ReminderForm';
 import { ReminderList } from './ReminderList';
+import { LoadErrorNotice } from '../../../shared/components/LoadErrorNotice';
 import { Notice } from '../../../shared/components/Notice';
 import { Sheet } from '../../../shared/components/Sheet';
 import { Skeleton } from '../../../shared/components/Skeleton';
@@ -22,14 +22,7 @@ function SheetContent({ date, form }) {
   const { data: reminders, isError, refetch } = useReminders(date);
 
   if (isError) {
-    return (
-      <Notice
-        icon={CircleAlert}
-        message={t('failure.loadTitle')}
-        actionLabel={t('retry')}
-        onAction={refetch}
-      />
-    );
+    return <LoadErrorNotice message={t('failure.loadTitle')} onRetry={refetch} className="" />;
   }
   if (!reminders) {
     return (

@@ -3,6 +3,7 @@ import {
   getNotificationId,
   listActiveReminders,
   markRemindersFired,
+  reactivateFutureReminders,
 } from '../../../shared/database/reminders';
 import { MILLISECONDS_PER_DAY } from '../../../shared/lib/dates';
 import { createSerialQueue } from '../../../shared/lib/serialQueue';
@@ -75,6 +76,7 @@ export function createReminderScheduler({ database, notifier, formatBody, onErro
 
   async function runReconciliation() {
     queuedReconciliation = null;
+    await reactivateFutureReminders(database);
     const cutoffTime = Date.now() - DELIVERY_GRACE_MILLISECONDS;
     const reminders = await listActiveReminders(database);
     const overdueReminders = reminders.filter(({ dueTime }) => dueTime <= cutoffTime);

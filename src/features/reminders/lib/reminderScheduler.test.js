@@ -123,6 +123,18 @@ test('marks a delivered reminder as fired without delivering it again', async ()
   expect(notifier.schedule).not.toHaveBeenCalled();
 });
 
+test('schedules a reminder again after a clock that was set ahead is corrected', async () => {
+  const { id } = await scheduleReminder({ date: '2026-11-30' });
+  const correctTime = Date.now();
+  jest.setSystemTime(new Date(2027, 0, 1));
+  await scheduler.reconcileSchedule();
+
+  jest.setSystemTime(correctTime);
+  await scheduler.reconcileSchedule();
+
+  expect(await notifier.listPendingIds()).toEqual([id]);
+});
+
 test('does not deliver a restored reminder whose time has passed', async () => {
   const reminder = {
     id: database.createId(),

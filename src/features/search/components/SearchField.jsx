@@ -3,17 +3,16 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
-import { useTextInputTheme } from '../../../shared/components/TextField';
+import { UncontrolledTextInput } from '../../../shared/components/UncontrolledTextInput';
 
 const SEARCH_DELAY_MILLISECONDS = 300;
 
 export function SearchField({ onSearch }) {
   const { t } = useTranslation('search');
-  const themeProps = useTextInputTheme();
   const inputRef = useRef(null);
   const [hasText, setHasText] = useState(false);
   const searchAfterDelay = useMemo(() => debounce(onSearch, SEARCH_DELAY_MILLISECONDS), [onSearch]);
@@ -35,7 +34,7 @@ export function SearchField({ onSearch }) {
   return (
     <View className="mr-3 flex-1 flex-row items-center gap-2 rounded-button bg-surface pl-gutter pr-1">
       <Icon icon={Search} color="textMuted" size={18} />
-      <TextInput
+      <UncontrolledTextInput
         ref={inputRef}
         role="searchbox"
         aria-label={t('buttons.search')}
@@ -46,7 +45,6 @@ export function SearchField({ onSearch }) {
         onChangeText={handleChangeText}
         onSubmitEditing={() => searchAfterDelay.flush()}
         className="min-h-buttonHeight w-0 flex-1 font-regular text-[16px] text-text"
-        {...themeProps}
       />
       {hasText && (
         <IconButton

@@ -25,7 +25,7 @@ function GroupTitleRow({ row: { group } }) {
 function ShowMoreRow({ row: { group } }) {
   const { t } = useTranslation('search');
   return (
-    <Button variant="text" label={t(`showMore.${group.type}`)} onPress={group.fetchNextPage} />
+    <Button variant="text" label={t(`showMore.${group.type}`)} onPress={group.loadMoreRecords} />
   );
 }
 

@@ -1,6 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
-import { useLocalInfiniteQuery } from '../../../shared/hooks/useLocalQuery';
+import { loadNextPage, useLocalInfiniteQuery } from '../../../shared/hooks/useLocalQuery';
 import { loadSearchPage, RESULT_TYPES } from '../lib/searchPage';
 
 const searchKeys = {
@@ -20,10 +20,18 @@ function useResultPages(type, terms) {
   });
 }
 
-function buildGroup({ data, hasNextPage, fetchNextPage }, index) {
+function buildGroup(query, index) {
+  const { data, hasNextPage } = query;
   const [{ terms, totalCount }] = data.pages;
   const records = data.pages.flatMap((page) => page.records);
-  return { type: RESULT_TYPES[index], terms, totalCount, records, hasNextPage, fetchNextPage };
+  return {
+    type: RESULT_TYPES[index],
+    terms,
+    totalCount,
+    records,
+    hasNextPage,
+    loadMoreRecords: () => loadNextPage(query),
+  };
 }
 
 /** Returns a query result whose `data` is the groups that have matches. */

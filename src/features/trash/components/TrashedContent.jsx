@@ -24,7 +24,7 @@ function EntryContent({ record, photos }) {
       {photos.length > 0 && (
         <View className="-m-1 flex-row flex-wrap">
           {photos.map((photo) => (
-            <View key={photo.id} className="w-1/3 p-1">
+            <View key={photo.id} className="w-[33.3%] p-1">
               <PhotoThumbnail
                 photoId={photo.id}
                 className="aspect-square w-full rounded-thumbnail"

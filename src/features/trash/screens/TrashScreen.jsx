@@ -8,6 +8,7 @@ import { QueryContent } from '../../../shared/components/QueryContent';
 import { Screen } from '../../../shared/components/Screen';
 import { Typography } from '../../../shared/components/Typography';
 import { TRASH_RETENTION_DAYS } from '../../../shared/database/trash/trashItems';
+import { loadNextPage } from '../../../shared/hooks/useLocalQuery';
 import { spacing } from '../../../shared/styles/tokens';
 import { EmptyTrashButton } from '../components/EmptyTrashButton';
 import { TrashRow } from '../components/TrashRow';
@@ -43,9 +44,7 @@ export function TrashScreen() {
                   {retentionMessage}
                 </Typography>
               }
-              onEndReached={() =>
-                rowsQuery.hasNextPage && rowsQuery.fetchNextPage({ cancelRefetch: false })
-              }
+              onEndReached={() => loadNextPage(rowsQuery)}
               contentContainerStyle={{
                 paddingHorizontal: spacing.screenMargin,
                 paddingBottom: insets.bottom + spacing.gutter,
