@@ -31,7 +31,7 @@ test('does not reload in the same time zone', async () => {
 
 test('reloads in another time zone once a running write has committed', async () => {
   await renderApp(services);
-  services.database.runTransaction(() => new Promise((resolve) => setTimeout(resolve, 1100)));
+  services.database.runTransaction(() => new Promise((resolve) => setTimeout(resolve, 1050)));
 
   await resumeInTimeZone('Pacific/Honolulu');
   expect(reloadAppAsync).not.toHaveBeenCalled();
