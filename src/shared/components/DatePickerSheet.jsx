@@ -37,10 +37,12 @@ function DateWheels({ initialValue, hasDay, confirmLabel, onConfirm }) {
   const options = useMemo(
     () => ({
       year: buildOptions(MIN_YEAR, MAX_YEAR, (year) => formatDate(buildMonth(year, 1), 'year')),
-      month: buildOptions(1, 12, (number) => formatDate(buildMonth(MAX_YEAR, number), 'month')),
+      month: buildOptions(1, 12, (number) =>
+        formatDate(buildMonth(MAX_YEAR, number), hasDay ? 'shortMonth' : 'month'),
+      ),
       day: buildOptions(1, dayCount, (day) => formatDate(buildDate(MAX_YEAR, 1, day), 'day')),
     }),
-    [dayCount, formatDate],
+    [dayCount, formatDate, hasDay],
   );
   const units = WHEEL_ORDERS[language].filter((unit) => hasDay || unit !== 'day');
 

@@ -19,7 +19,7 @@ function Dialog({ title, message, actions }) {
   }, []);
 
   return (
-    <View className="absolute inset-0 items-center justify-center px-7 py-16">
+    <View className="absolute inset-0 items-center justify-center px-7 py-12">
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -32,22 +32,22 @@ function Dialog({ title, message, actions }) {
         onAccessibilityEscape={dismissDialog}
         className="max-h-full w-full max-w-[340px] rounded-sheet bg-surface"
       >
-        <ScrollView bounces={false} contentContainerClassName="gap-2 p-screenMargin pt-6">
+        <ScrollView bounces={false} contentContainerClassName="gap-2 px-screenMargin pt-6">
           <Typography role="heading" variant="heading" className="text-center">
             {title}
           </Typography>
           {message ? <CenteredMessage message={message} /> : null}
-          <View className="mt-3 gap-2">
-            {actions.map(({ label, value, variant }) => (
-              <Button
-                key={label}
-                label={label}
-                variant={variant}
-                onPress={() => closeDialog(value)}
-              />
-            ))}
-          </View>
         </ScrollView>
+        <View className="gap-2 p-screenMargin">
+          {actions.map(({ label, value, variant }) => (
+            <Button
+              key={label}
+              label={label}
+              variant={variant}
+              onPress={() => closeDialog(value)}
+            />
+          ))}
+        </View>
       </View>
     </View>
   );

@@ -18,21 +18,24 @@ export function ListRow({
 }) {
   const content = (
     <>
-      <View className="flex-1 py-2.5">
-        <Typography variant="label" color={isDestructive ? 'danger' : 'text'}>
-          {label}
-        </Typography>
-        {description ? (
-          <Typography variant="caption" color="textMuted">
-            {description}
+      {/* A value that does not fit beside the label wraps below it. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 py-2.5">
+        <View className="max-w-full">
+          <Typography variant="label" color={isDestructive ? 'danger' : 'text'}>
+            {label}
+          </Typography>
+          {description ? (
+            <Typography variant="caption" color="textMuted">
+              {description}
+            </Typography>
+          ) : null}
+        </View>
+        {value ? (
+          <Typography variant="label" color="textMuted" className="max-w-full">
+            {value}
           </Typography>
         ) : null}
       </View>
-      {value ? (
-        <Typography variant="label" color="textMuted" className="max-w-[65%] py-2.5 text-right">
-          {value}
-        </Typography>
-      ) : null}
       {children}
       {hasChevron && <Icon icon={ChevronRight} color="textMuted" size={18} />}
     </>

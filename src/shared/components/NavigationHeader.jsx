@@ -19,7 +19,13 @@ export function NavigationHeader({ title, onBack, children }) {
         onPress={onBack ?? navigation.goBack}
       />
       {title ? (
-        <Typography role="heading" variant="heading" numberOfLines={1} className="shrink">
+        <Typography
+          role="heading"
+          variant="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          className="shrink"
+        >
           {title}
         </Typography>
       ) : null}

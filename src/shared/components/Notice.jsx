@@ -17,7 +17,7 @@ export function Notice({ icon, message, actionLabel, onAction, tone = 'danger', 
       className={`min-h-buttonHeight flex-row items-center gap-2.5 rounded-card border bg-surface px-gutter ${borderClass} ${className}`}
     >
       <Icon icon={icon} color={iconColor} size={20} />
-      <Typography variant="label" className="flex-1 py-2">
+      <Typography maxFontSizeMultiplier={1.3} variant="label" className="flex-1 py-2">
         {message}
       </Typography>
       {onAction && (
@@ -27,7 +27,13 @@ export function Notice({ icon, message, actionLabel, onAction, tone = 'danger', 
           onPress={() => onAction()}
           className="min-h-minTouchTarget min-w-minTouchTarget max-w-[40%] justify-center active:opacity-60"
         >
-          <Typography variant="label" color="accent" isStrong className="text-right">
+          <Typography
+            maxFontSizeMultiplier={1.3}
+            variant="label"
+            color="accent"
+            isStrong
+            className="text-right"
+          >
             {actionLabel}
           </Typography>
         </Pressable>

@@ -37,7 +37,13 @@ export function SaveStatus({ autosave, isHidden = false }) {
         className="min-h-minTouchTarget shrink flex-row items-center gap-1 px-1 active:opacity-60"
       >
         <Icon icon={CircleAlert} color="danger" size={14} />
-        <Typography variant="caption" color="danger" isStrong className="shrink">
+        <Typography
+          maxFontSizeMultiplier={1.3}
+          variant="caption"
+          color="danger"
+          isStrong
+          className="shrink"
+        >
           {t('save.failed')}
         </Typography>
       </Pressable>
@@ -46,7 +52,7 @@ export function SaveStatus({ autosave, isHidden = false }) {
   return (
     <View className="flex-row items-center gap-1 px-1">
       {status === 'saved' && <Icon icon={Check} color="textMuted" size={14} />}
-      <Typography variant="caption" color="textMuted">
+      <Typography maxFontSizeMultiplier={1.3} variant="caption" color="textMuted">
         {t(`save.${status}`)}
       </Typography>
     </View>

@@ -65,6 +65,7 @@ export function DrawingTools({ editor }) {
           />
           {!isNarrow && <View className="flex-1">{widthSlider}</View>}
           <Typography
+            maxFontSizeMultiplier={1.15}
             aria-hidden
             variant="caption"
             color="textMuted"

@@ -36,7 +36,7 @@ export function TrashRow({ type, record, noteCount, isFirst, isLast }) {
         </View>
       )}
       <View className="flex-1">
-        <Typography variant="label" isStrong numberOfLines={2}>
+        <Typography variant="label" isStrong numberOfLines={3}>
           {title}
         </Typography>
         <Typography variant="caption" color="textMuted">
