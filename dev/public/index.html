@@ -22,8 +22,7 @@
         overflow: clip;
       }
       /* These match native views, which have no focus ring, text selection or shrinking SVG. */
-      input:focus,
-      textarea:focus {
+      :focus {
         outline: none;
       }
       #root {

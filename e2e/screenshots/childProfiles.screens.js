@@ -2,7 +2,7 @@ const { test } = require('./fixtures');
 
 const CHILD_PROFILES = [
   { name: 'はな', birthDate: '2023-07-01' },
-  { name: 'Alexandria Sakurako Winterbott', birthDate: '2026-11-05' },
+  { name: 'A name of exactly thirty chars', birthDate: '2026-11-05' },
 ];
 
 async function openChildren(app, t) {

@@ -7,6 +7,7 @@ const { test: flowTest, expect } = require('../support/fixtures');
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const CAPTURE_TIME = '2026-11-17T09:41:00+09:00';
 const ANIMATION_MILLISECONDS = 600;
+const LAUNCH_TASK_MILLISECONDS = 1500;
 
 const translationLoader = {
   type: 'backend',
@@ -39,9 +40,15 @@ const test = flowTest.extend({
   launchApp: async ({ app, page, theme, safeAreaInsets }, provideFixture) => {
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
-    await provideFixture((options) =>
-      app.launch({ time: CAPTURE_TIME, ...options, settings: { theme, ...options?.settings } }),
-    );
+    await provideFixture(async (options) => {
+      await app.launch({
+        time: CAPTURE_TIME,
+        ...options,
+        settings: { theme, ...options?.settings },
+      });
+      // A fault injected during the launch tasks would add their error toasts to the capture.
+      await page.waitForTimeout(LAUNCH_TASK_MILLISECONDS);
+    });
   },
 
   /** Writes screenshots/<variant>/<name>.png. */
