@@ -3,7 +3,7 @@ import { decodeRow } from './recordTypes';
 import { UserFacingError } from '../lib/errors';
 import { assertWithinLimit, countCharacters, MAX_FOLDER_NAME_LENGTH } from '../lib/limits';
 
-export function parseFolderName(input) {
+function parseFolderName(input) {
   const name = input.trim();
   if (name === '') throw new UserFacingError('folder_name_empty', 'name must not be blank');
   assertWithinLimit('folder_name_too_long', countCharacters(name), MAX_FOLDER_NAME_LENGTH);

@@ -6,14 +6,14 @@ import { UserFacingError } from '../lib/errors';
 import { assertWithinLimit, countCharacters } from '../lib/limits';
 
 export const MAX_REMINDERS_PER_DATE = 10;
-export const MAX_REMINDER_TITLE_LENGTH = 100;
+const MAX_REMINDER_TITLE_LENGTH = 100;
 export const SNOOZE_MINUTE_OPTIONS = [5, 10, 30];
 
 /**
  * Returns the epoch milliseconds at which `reminder` is due. `date` and `time` are wall-clock
  * values in the current time zone; `snoozedUntil` is an instant.
  */
-export function getDueTime({ date, time, snoozedUntil }) {
+function getDueTime({ date, time, snoozedUntil }) {
   return dayjs(snoozedUntil ?? `${date}T${time}`).valueOf();
 }
 

@@ -7,7 +7,7 @@ import { showErrorToast } from '../stores/toastStore';
  * Builds the options of a query on the local database. `queryFn` receives `(database, context)`.
  * The query refetches after each commit that changes one of `recordTypes`.
  */
-export function buildLocalQueryOptions(database, { recordTypes, queryFn, ...options }) {
+function buildLocalQueryOptions(database, { recordTypes, queryFn, ...options }) {
   return {
     // The default network mode pauses a query while the phone is offline.
     networkMode: 'always',

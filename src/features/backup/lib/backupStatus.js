@@ -1,4 +1,4 @@
-export const MAX_FAILURE_COUNT = 3;
+const MAX_FAILURE_COUNT = 3;
 
 /** Errors that a retry cannot resolve, with the status that each gives. */
 export const BLOCKING_ERROR_STATUSES = {
@@ -16,7 +16,7 @@ function getSignedOutStatus({ account, endReason }, state) {
 }
 
 /** Returns the reason that backup is stopped or incomplete, or null if it works. */
-export function getStoppedStatus(session, state) {
+function getStoppedStatus(session, state) {
   if (!session.token) return getSignedOutStatus(session, state);
   const subscriptionStatus = session.account?.subscription.status;
   if (subscriptionStatus === 'none') return 'free';

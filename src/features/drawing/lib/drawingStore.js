@@ -5,7 +5,7 @@ import { assertStrokesWithinLimits } from '../../../shared/database/drawings';
 import { assertWithinLimit } from '../../../shared/lib/limits';
 
 // Sizes are in logical canvas units.
-export const CANVAS_WIDTH = 350;
+const CANVAS_WIDTH = 350;
 export const MAX_CANVAS_HEIGHT = 5000;
 export const ERASER_RADIUS = 8;
 const MIN_DRAWING_HEIGHT = 200;
