@@ -13,12 +13,13 @@ function buildMatchExpression(terms) {
 export async function findMatches(database, type, terms, { offset, limit }) {
   const indexTable = SEARCH_INDEXES[type].table;
   // Phrase matching is the costly step, so the count and the page share one evaluation of it.
+  // A bare parameter as LIMIT would make SQLite compile the statement again once it is bound.
   const rows = await database.getAll(
     `WITH matches AS MATERIALIZED (
        SELECT rowid AS documentId FROM ${indexTable} WHERE ${indexTable} MATCH ?
      ), page AS (
        SELECT * FROM matches CROSS JOIN searchDocuments USING (documentId)
-       ORDER BY sortKey DESC, documentId DESC LIMIT ? OFFSET ?
+       ORDER BY sortKey DESC, documentId DESC LIMIT (? + 0) OFFSET ?
      )
      SELECT records.*, (SELECT count(*) FROM matches) AS totalCount
      FROM page CROSS JOIN ${RECORD_TYPES[type].table} AS records ON id = recordId
