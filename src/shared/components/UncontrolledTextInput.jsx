@@ -7,10 +7,18 @@ import { useTheme } from '../styles/theme';
  * A themed `Input` that takes `defaultValue`. A controlled `value` or a `maxLength` would interrupt
  * Japanese IME composition on iOS.
  */
-export function UncontrolledTextInput({ Input = TextInput, defaultValue, onChangeText, ...inputProps }) {
+export function UncontrolledTextInput({
+  Input = TextInput,
+  defaultValue,
+  onChangeText,
+  ...inputProps
+}) {
   const { colors, colorScheme } = useTheme();
   const textRef = useRef(defaultValue);
-  const [mountState, setMountState] = useState(() => ({ fontScale: Dimensions.get('window').fontScale, text: defaultValue }));
+  const [mountState, setMountState] = useState(() => ({
+    fontScale: Dimensions.get('window').fontScale,
+    text: defaultValue,
+  }));
 
   // iOS resets the text to defaultValue when the font scale changes, so the input remounts then.
   useEffect(() => {
