@@ -50,7 +50,8 @@ module.exports = defineConfig([
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
       // The resolver does not read package exports; the bundlers check package imports.
-      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      // dev/public/vendor/ exists only after `npm run prepare:preview`.
+      'import/no-unresolved': ['error', { ignore: ['^[^.]', '/vendor/'] }],
       'import/order': [
         'error',
         {

@@ -7,6 +7,7 @@ module.exports = defineConfig({
   testMatch: '*.spec.js',
   globalSetup: require.resolve('./e2e/support/globalSetup'),
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 20_000 },
