@@ -26,7 +26,7 @@ export function useTimeZoneReload() {
 
   async function reloadAfterQueuedWrites() {
     await database.runTransaction(async () => {});
-    if (navigation.getState().routes.length > 1) return;
+    if (navigation.getRootState().routes.length > 1) return;
     await reloadAppAsync('The device time zone changed');
   }
 
